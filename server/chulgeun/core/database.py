@@ -1,0 +1,49 @@
+"""The PostgreSQL engine."""
+
+from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy.exc import ArgumentError, OperationalError
+
+from chulgeun.core.errors import ChulgeunError
+from chulgeun.core.settings import DATABASE_URL_FORMAT
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def parse_database_url(database_url: str) -> URL:
+    # The message omits the value because it can contain a password.
+    message = f"DATABASE_URL is not a PostgreSQL URL. Expected {DATABASE_URL_FORMAT}"
+    try:
+        url = make_url(database_url)
+    except (ArgumentError, ValueError) as error:
+        raise ChulgeunError(message) from error
+    if url.get_backend_name() not in {"postgresql", "postgres"}:
+        raise ChulgeunError(message)
+    return url
+
+
+def create_database_engine(database_url: str) -> Engine:
+    """Create an engine for a `postgresql://` URL. It connects on first use."""
+    return create_engine(
+        parse_database_url(database_url).set(drivername="postgresql+psycopg"),
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        # Replaces pooled connections that a PostgreSQL restart has closed.
+        pool_pre_ping=True,
+        # Query parameters include a user's workplace code, which must not reach a log.
+        hide_parameters=True,
+    )
+
+
+def format_database_address(engine: Engine) -> str:
+    """Return the engine's URL without its password or query parameters."""
+    return engine.url.set(drivername="postgresql", query={}).render_as_string(hide_password=True)
+
+
+def check_connection(engine: Engine) -> None:
+    """Raise ChulgeunError unless the database accepts a connection."""
+    try:
+        engine.connect().close()
+    except OperationalError as error:
+        raise ChulgeunError(
+            f"Cannot connect to {format_database_address(engine)}. "
+            f"Start PostgreSQL, or set DATABASE_URL to its address.\n{error.orig}"
+        ) from error

@@ -7,7 +7,9 @@ from contextlib import contextmanager
 
 from sqlalchemy import Connection, text
 
-from chulgeun.core.database import check_connection, create_database_engine, parse_database_url
+from chulgeun.core.database import open_database, parse_database_url
+from chulgeun.core.errors import ChulgeunError
+from chulgeun.core.settings import DATABASE_URL_FORMAT
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@127.0.0.1:5432/chulgeun_dev"
 
@@ -21,16 +23,14 @@ def get_database_url(database_name: str | None = None) -> str:
 @contextmanager
 def connect_to_maintenance_database() -> Iterator[Connection]:
     """Connect to the `postgres` database in autocommit mode, as CREATE DATABASE requires."""
-    engine = create_database_engine(get_database_url("postgres"))
-    try:
-        check_connection(engine)
-        with engine.connect() as connection:
-            yield connection.execution_options(isolation_level="AUTOCOMMIT")
-    finally:
-        engine.dispose()
+    with open_database(get_database_url("postgres")) as engine, engine.connect() as connection:
+        yield connection.execution_options(isolation_level="AUTOCOMMIT")
 
 
-def create_database_if_missing(database_name: str) -> None:
+def create_database_if_missing(database_url: str) -> None:
+    database_name = parse_database_url(database_url).database
+    if not database_name:
+        raise ChulgeunError(f"DATABASE_URL names no database. Expected {DATABASE_URL_FORMAT}")
     with connect_to_maintenance_database() as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if connection.scalar(query, {"name": database_name}) is None:
@@ -44,9 +44,10 @@ def create_database_if_missing(database_name: str) -> None:
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new database without tables, and drop it on exit."""
     database_name = f"chulgeun_temporary_{uuid.uuid4().hex}"
-    create_database_if_missing(database_name)
+    database_url = get_database_url(database_name)
+    create_database_if_missing(database_url)
     try:
-        yield get_database_url(database_name)
+        yield database_url
     finally:
         with connect_to_maintenance_database() as connection:
             connection.execute(text(f"DROP DATABASE {database_name} WITH (FORCE)"))

@@ -35,6 +35,9 @@ def create_app(settings: Settings | None = None) -> FastAPI:
                 "description": "The database is unreachable, not migrated or empty.",
             },
         },
+        # Both documentation pages load their scripts from a third-party CDN.
+        docs_url=None,
+        redoc_url=None,
         # Traces and logs would record request paths, which reveal a user's workplace.
         telemetry={"tracing": False, "logs": False},
     )

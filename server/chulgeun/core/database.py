@@ -1,7 +1,10 @@
 """The PostgreSQL engine."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 from sqlalchemy import URL, Engine, create_engine, make_url
-from sqlalchemy.exc import ArgumentError, OperationalError
+from sqlalchemy.exc import ArgumentError, DBAPIError, OperationalError
 
 from chulgeun.core.errors import ChulgeunError
 from chulgeun.core.settings import DATABASE_URL_FORMAT
@@ -33,17 +36,22 @@ def create_database_engine(database_url: str) -> Engine:
     )
 
 
-def format_database_address(engine: Engine) -> str:
-    """Return the engine's URL without its password or query parameters."""
-    return engine.url.set(drivername="postgresql", query={}).render_as_string(hide_password=True)
-
-
-def check_connection(engine: Engine) -> None:
-    """Raise ChulgeunError unless the database accepts a connection."""
+@contextmanager
+def open_database(database_url: str) -> Iterator[Engine]:
+    """Yield an engine for a command, and convert connection failures to ChulgeunError."""
+    engine = create_database_engine(database_url)
+    # The query is omitted because it can contain a password too.
+    address = parse_database_url(database_url).set(query={}).render_as_string(hide_password=True)
     try:
         engine.connect().close()
-    except OperationalError as error:
+    except DBAPIError as error:
         raise ChulgeunError(
-            f"Cannot connect to {format_database_address(engine)}. "
+            f"Cannot connect to {address}. "
             f"Start PostgreSQL, or set DATABASE_URL to its address.\n{error.orig}"
         ) from error
+    try:
+        yield engine
+    except OperationalError as error:
+        raise ChulgeunError(f"A statement failed on {address}.\n{error.orig}") from error
+    finally:
+        engine.dispose()

@@ -1,0 +1,1 @@
+"""Joins the parsed sources, builds the datasets and publishes them."""

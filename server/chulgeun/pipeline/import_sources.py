@@ -1,0 +1,71 @@
+"""The import: from a directory of published files to the data that the API serves."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+
+import psycopg
+from rich.console import Console
+from sqlalchemy import Engine
+from sqlalchemy.exc import DBAPIError
+from sqlmodel import Session
+
+from chulgeun.core.errors import ChulgeunError
+from chulgeun.pipeline import publication
+from chulgeun.pipeline.datasets import build_datasets
+from chulgeun.pipeline.progress import print_summary, show_stage
+from chulgeun.pipeline.reference_data import SourceDirectory, build_reference_data
+from chulgeun.pipeline.reference_tables import replace_reference_tables
+from chulgeun.pipeline.response_bodies import prepare_dataset
+
+
+def import_sources(
+    source_directory: Path,
+    engine: Engine,
+    *,
+    console: Console,
+    dry_run: bool = False,
+    allow_row_count_decrease: bool = False,
+    is_sample: bool = False,
+) -> None:
+    """Rebuild all data from `source_directory` and publish it in one transaction.
+
+    Raises ChulgeunError, and leaves the published data unchanged, if a file or a guard fails.
+    """
+    sources = SourceDirectory(source_directory, console)
+    with _open_session(engine) as session:
+        publication.acquire_import_lock(session)
+        published_meta = publication.load_published_meta(session)
+
+        data = build_reference_data(sources)
+        with show_stage(console, "Building datasets"):
+            datasets = [
+                prepare_dataset(content, data.ref_months, is_sample=is_sample)
+                for content in build_datasets(data)
+            ]
+        print_summary(console, sources.reports)
+        if not allow_row_count_decrease:
+            publication.check_row_counts(datasets, published_meta)
+        if dry_run:
+            console.print("Dry run: nothing was published.")
+            return
+
+        with show_stage(console, "Publishing"):
+            replace_reference_tables(session, data)
+            publication.replace_datasets(session, datasets, published_meta)
+            session.commit()
+    console.print(
+        f"Published {len(datasets)} datasets, with transactions up to "
+        f"{data.ref_months['transactions']}.",
+        highlight=False,
+    )
+
+
+@contextmanager
+def _open_session(engine: Engine) -> Iterator[Session]:
+    try:
+        with Session(engine) as session:
+            yield session
+    except (DBAPIError, psycopg.Error) as error:
+        cause = error.orig if isinstance(error, DBAPIError) else error
+        raise ChulgeunError(f"The import failed in the database: {cause}") from error

@@ -1,0 +1,1 @@
+"""One parser per published file, and the table reading that they share."""

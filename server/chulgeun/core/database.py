@@ -36,12 +36,16 @@ def create_database_engine(database_url: str) -> Engine:
     )
 
 
+def format_database_address(engine: Engine) -> str:
+    """Return the engine's URL without its password, or its query, which can contain one."""
+    return engine.url.set(drivername="postgresql", query={}).render_as_string(hide_password=True)
+
+
 @contextmanager
 def open_database(database_url: str) -> Iterator[Engine]:
     """Yield an engine for a command, and convert connection failures to ChulgeunError."""
     engine = create_database_engine(database_url)
-    # The query is omitted because it can contain a password too.
-    address = parse_database_url(database_url).set(query={}).render_as_string(hide_password=True)
+    address = format_database_address(engine)
     try:
         engine.connect().close()
     except DBAPIError as error:

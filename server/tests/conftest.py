@@ -1,4 +1,4 @@
-"""Database fixtures. Each pytest run creates its own database on the DATABASE_URL server."""
+"""Shared fixtures. Each pytest run creates its own databases on the DATABASE_URL server."""
 
 import socket
 
@@ -9,6 +9,7 @@ from chulgeun.core.database import open_database
 from chulgeun.core.errors import ChulgeunError
 from chulgeun.migrations import migrate_database
 from dev.database import connect_to_maintenance_database, create_temporary_database
+from dev.sample_data import generate_sample_sources
 
 
 @pytest.fixture(scope="session")
@@ -54,3 +55,11 @@ def unreachable_database_url():
         reserved_socket.bind(("127.0.0.1", 0))
         port = reserved_socket.getsockname()[1]
         yield f"postgresql://operator:secret@127.0.0.1:{port}/chulgeun"
+
+
+@pytest.fixture(scope="session")
+def sample_directory(tmp_path_factory):
+    """Generated source files, which tests must not modify."""
+    output_directory = tmp_path_factory.mktemp("sample")
+    generate_sample_sources(output_directory)
+    return output_directory

@@ -1,0 +1,76 @@
+import sortBy from 'lodash/sortBy';
+
+import { createSearchKey, parseQuery } from './hangulSearch';
+import { isDong, isStatRegion } from './regions';
+
+const MAX_RESULT_COUNT = 50;
+const SIDO_SUFFIX = /(서울|인천)\s*(?:특별시|광역시|시(?=\s|$))|(경기)도(?=\s|$)/;
+
+function createEntry({ id, region, station = null, name, parentPath }) {
+  return {
+    id,
+    region,
+    station,
+    name,
+    parentPath,
+    // The last word, so that 분당 is a prefix match for 성남시 분당구.
+    nameKey: createSearchKey(name.split(' ').pop()),
+    pathKey: createSearchKey(`${parentPath} ${name}`),
+  };
+}
+
+const createRegionEntry = (region, regionIndex) =>
+  createEntry({
+    id: region.code,
+    region,
+    name: region.nameKo,
+    parentPath: regionIndex.getParentPath(region),
+  });
+
+function createStationEntries(stations, regionIndex) {
+  return stations.flatMap((station) => {
+    const region = regionIndex.resolveRegion(station.dongCode);
+    if (!region) return [];
+    const parentPath = regionIndex.getPath(region);
+    return createEntry({ id: station.id, region, station, name: `${station.name}역`, parentPath });
+  });
+}
+
+const createRegionEntries = (regionIndex, predicate) =>
+  regionIndex.regions.filter(predicate).map((region) => createRegionEntry(region, regionIndex));
+
+/** Entries keep this order among equally good matches: districts, stations, dongs. */
+export const createWorkplaceSearchEntries = (regionIndex, stations) => [
+  ...createRegionEntries(regionIndex, (region) => region.level === 'sigungu'),
+  ...createStationEntries(stations, regionIndex),
+  ...createRegionEntries(regionIndex, isDong),
+];
+
+export const createNeighbourhoodSearchEntries = (regionIndex) => [
+  ...createRegionEntries(regionIndex, isStatRegion),
+  ...createRegionEntries(regionIndex, isDong),
+];
+
+/** Returns the entries that match `queryText`, best match first. */
+export function searchEntries(entries, queryText) {
+  const shortenedText = queryText.trim().replace(SIDO_SUFFIX, '$1$2');
+  const query = parseQuery(shortenedText);
+  if (query.isEmpty) return [];
+
+  const words = shortenedText.split(/\s+/).map(parseQuery);
+  const matchesByPriority = [
+    (entry) => query.equals(entry.nameKey),
+    (entry) => query.isPrefixOf(entry.nameKey),
+    (entry) => query.isPartOf(entry.nameKey),
+    (entry) => words[words.length - 1].isPartOf(entry.nameKey),
+    (entry) => entry.station === null,
+    () => true,
+  ];
+  const matchingEntries = entries.filter(
+    (entry) => query.isPartOf(entry.pathKey) || words.every((word) => word.isPartOf(entry.pathKey)),
+  );
+
+  return sortBy(matchingEntries, (entry) =>
+    matchesByPriority.findIndex((matches) => matches(entry)),
+  ).slice(0, MAX_RESULT_COUNT);
+}

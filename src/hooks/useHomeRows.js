@@ -1,0 +1,77 @@
+import takeWhile from 'lodash/takeWhile';
+import uniqBy from 'lodash/uniqBy';
+import { useMemo, useState } from 'react';
+
+import { useRegionIndex } from '../context/ReferenceDataContext';
+import { useRecord } from '../context/UserRecordsContext';
+import { RANKS_PER_PAGE } from '../domain/residences';
+import { sortDongsByLongestDistance, takeDongsInPartitions } from '../domain/sharedCommute';
+import { useNeighbourhoodSummaries } from './useNeighbourhoodSummaries';
+import { useRanking } from './useRanking';
+import { useWorkplaces } from './useWorkplaces';
+
+const PARTITIONS_PER_PAGE = 10;
+
+const isLoading = (row) => row.status === 'loading';
+
+/** A row whose partition is not loaded stays listed, because its matches are unknown. */
+const mayHaveMatches = (row) => row.summary === null || row.summary.matches.length > 0;
+
+/** Counts the requested pages of `list`, and starts again at one when `list` is replaced. */
+function usePageCount(list) {
+  const [paging, setPaging] = useState({ list, pageCount: 1 });
+  const pageCount = paging.list === list ? paging.pageCount : 1;
+  return { pageCount, loadNextPage: () => setPaging({ list, pageCount: pageCount + 1 }) };
+}
+
+function useRowsWithSummaries(rows) {
+  const budget = useRecord('budget');
+  const neighbourhoods = rows.map((row) => row.region);
+  const summaries = useNeighbourhoodSummaries(neighbourhoods, budget);
+  return { neighbourhoods, rows: rows.map((row, index) => ({ ...row, ...summaries[index] })) };
+}
+
+/** The top ten ranks. With 예산 맞는 곳만, further pages load and rows without a match are hidden. */
+export function useRankingRows() {
+  const isBudgetOnly = useRecord('homeFilter', (filter) => filter.isBudgetOnly);
+  const { status, residences } = useRanking();
+  const { pageCount, loadNextPage } = usePageCount(residences);
+  const rankCount = (isBudgetOnly ? pageCount : 1) * RANKS_PER_PAGE;
+  const { neighbourhoods, rows } = useRowsWithSummaries(residences.slice(0, rankCount));
+
+  return {
+    status,
+    neighbourhoods,
+    rows: isBudgetOnly ? rows.filter(mayHaveMatches) : rows,
+    topWorkerShare: residences[0]?.workerShare ?? null,
+    hasNextPage: isBudgetOnly && rankCount < residences.length,
+    isPageLoading: rows.some(isLoading),
+    loadNextPage,
+  };
+}
+
+/** The dongs with a complex in budget, by the longer of the two workplace distances. */
+export function useSharedCommuteRows() {
+  const { regions } = useRegionIndex();
+  const workplaces = useWorkplaces();
+  const dongs = useMemo(
+    () => sortDongsByLongestDistance(regions, workplaces),
+    [regions, workplaces],
+  );
+  const { pageCount, loadNextPage } = usePageCount(dongs);
+  const nearestDongs = takeDongsInPartitions(dongs, pageCount * PARTITIONS_PER_PAGE);
+  const { neighbourhoods, rows } = useRowsWithSummaries(nearestDongs.map((region) => ({ region })));
+
+  // Listing only the settled prefix keeps rows from moving as later partitions arrive.
+  const settledRows = takeWhile(rows, (row) => !isLoading(row)).filter(mayHaveMatches);
+  return {
+    neighbourhoods,
+    // One retry row stands for all the dongs of a failed partition.
+    rows: uniqBy(settledRows, ({ region, summary }) =>
+      summary ? region.code : region.statRegionCode,
+    ),
+    hasNextPage: nearestDongs.length < dongs.length,
+    isPageLoading: rows.some(isLoading),
+    loadNextPage,
+  };
+}

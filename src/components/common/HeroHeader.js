@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { palette, space } from '../../theme';
+import FocusedStatusBar from './FocusedStatusBar';
+import Row from './Row';
+import ThemedText from './ThemedText';
+
+/** The navy block at the top of a main screen. */
+const HeroHeader = ({ overline, title, actions, children }) => (
+  <View style={[styles.header, { paddingTop: useSafeAreaInsets().top + space.cardGap }]}>
+    <FocusedStatusBar style="light" />
+    <Row>
+      <View style={styles.titles}>
+        <ThemedText variant="caption" weight="semibold" color="accent">
+          {overline}
+        </ThemedText>
+        <ThemedText role="heading" variant="title" color="inverse" maxFontSizeMultiplier={1.1}>
+          {title}
+        </ThemedText>
+      </View>
+      {actions}
+    </Row>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: palette.header, gap: 12, padding: space.page },
+  titles: { flex: 1 },
+});
+
+export default HeroHeader;

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { elevations, palette, radii, sizes } from '../../theme';
+import ThemedText from './ThemedText';
+import Touchable from './Touchable';
+
+const TRACK_INSET = 3;
+
+const COLORS_BY_APPEARANCE = {
+  onPage: { track: 'track', text: 'secondary', selection: 'card', selectedText: 'primary' },
+  onMap: { track: 'card', text: 'secondary', selection: 'primary', selectedText: 'inverse' },
+  onHeader: {
+    track: 'headerRaised',
+    text: 'secondaryOnHeader',
+    selection: 'primary',
+    selectedText: 'inverse',
+  },
+};
+
+const SegmentedControl = ({ label, options, value, onChange, appearance = 'onPage', style }) => {
+  const colors = COLORS_BY_APPEARANCE[appearance];
+  const selectedStyle = { ...elevations.control, backgroundColor: palette[colors.selection] };
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: palette[colors.track] }, style]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            style={styles.segment}
+            onPress={() => onChange(option.value)}
+          >
+            <View style={[styles.face, isSelected && selectedStyle]}>
+              <ThemedText
+                variant="detail"
+                weight={isSelected ? 'semibold' : 'regular'}
+                color={isSelected ? colors.selectedText : colors.text}
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
+                {option.label}
+              </ThemedText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  track: {
+    borderRadius: radii.medium,
+    flexDirection: 'row',
+    paddingHorizontal: TRACK_INSET,
+  },
+  segment: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: TRACK_INSET },
+  face: { borderRadius: radii.medium - TRACK_INSET, flexGrow: 1, justifyContent: 'center' },
+  label: { textAlign: 'center' },
+});
+
+export default SegmentedControl;

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useCompareToggle } from '../../hooks/useCompareDraft';
+import { UNKNOWN_REGION_LABEL } from '../../i18n/labels';
+import { palette, radii, sizes, space } from '../../theme';
+import Icon from '../common/Icon';
+import ThemedText from '../common/ThemedText';
+import Touchable from '../common/Touchable';
+
+const ComparisonColumnHeader = ({ code, region }) => {
+  const navigation = useNavigation();
+  const { toggleCompared } = useCompareToggle(code);
+  const name = region?.nameKo ?? UNKNOWN_REGION_LABEL;
+
+  return (
+    <View testID="comparison-column" style={styles.header}>
+      <Touchable
+        style={styles.name}
+        onPress={() => navigation.navigate('NeighbourhoodDetail', { regionCode: code })}
+      >
+        <ThemedText variant="detail" weight="bold" maxFontSizeMultiplier={1.1}>
+          {name}
+        </ThemedText>
+      </Touchable>
+      <Touchable aria-label={`${name} 빼기`} style={styles.removeButton} onPress={toggleCompared}>
+        <Icon name="close" size={18} color="secondary" />
+      </Touchable>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    backgroundColor: palette.card,
+    borderRadius: radii.medium,
+    flex: 1,
+    flexDirection: 'row',
+    minHeight: sizes.touchTarget,
+  },
+  // The name extends under the empty part of the remove button's touch target.
+  name: {
+    flex: 1,
+    justifyContent: 'center',
+    marginRight: -20,
+    paddingLeft: space.cardGap,
+    paddingVertical: 2,
+  },
+  removeButton: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 6,
+    width: sizes.touchTarget,
+  },
+});
+
+export default ComparisonColumnHeader;

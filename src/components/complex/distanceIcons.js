@@ -1,0 +1,5 @@
+export const DISTANCE_ICONS = {
+  subway: 'train-outline',
+  bus: 'bus-outline',
+  workplace: 'briefcase-outline',
+};

@@ -1,0 +1,42 @@
+import { useReferenceData } from '../../context/ReferenceDataContext';
+import { useSharedCommuteRows } from '../../hooks/useHomeRows';
+import { describePriceBasis } from '../../i18n/sourceText';
+import BudgetSheet from '../budget/BudgetSheet';
+import NoMatchMessage from '../budget/NoMatchMessage';
+import Footnote from '../common/Footnote';
+import SkeletonCards from '../common/SkeletonCards';
+import HomeList from './HomeList';
+import SharedCommuteCard from './SharedCommuteCard';
+
+const SharedCommuteView = ({ budgetSheet }) => {
+  const { metaByDataset } = useReferenceData();
+  const page = useSharedCommuteRows();
+
+  return (
+    <>
+      <HomeList
+        page={page}
+        nextPageLabel="더 먼 동네 보기"
+        footnote={`거리는 동의 중심에서 잰 직선거리입니다. ${describePriceBasis(metaByDataset)}`}
+        renderItem={({ item }) => <SharedCommuteCard {...item} />}
+        ListHeaderComponent={
+          <Footnote>
+            예산에 맞는 단지가 있는 동을, 더 먼 직장까지의 거리가 짧은 순으로 보여 드립니다.
+          </Footnote>
+        }
+        ListEmptyComponent={
+          page.isPageLoading ? (
+            <SkeletonCards />
+          ) : (
+            <NoMatchMessage neighbourhoods={page.neighbourhoods} onEditBudget={budgetSheet.open} />
+          )
+        }
+      />
+      {budgetSheet.isOpen && (
+        <BudgetSheet neighbourhoods={page.neighbourhoods} onClose={budgetSheet.close} />
+      )}
+    </>
+  );
+};
+
+export default SharedCommuteView;

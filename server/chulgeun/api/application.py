@@ -41,7 +41,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         # Traces and logs would record request paths, which reveal a user's workplace.
         telemetry={"tracing": False, "logs": False},
     )
-    app.state.engine = create_database_engine(settings.database_url)
+    # No route needs a multi-statement transaction, and autocommit saves two round trips.
+    app.state.engine = create_database_engine(settings.database_url, autocommit=True)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=events.MAX_BODY_SIZE_BYTES)
     add_error_handlers(app)
     for router in (meta.router, datasets.router, events.router, health.router):

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends, HTTPException, Query, Request, Response
-from sqlalchemy import bindparam
+from sqlalchemy import Engine, bindparam
 from sqlmodel import select
 
 from chulgeun.api.dependencies import EngineDependency
@@ -49,18 +49,16 @@ def get_cache_control(requested_version: str | None, published_version: str) -> 
 
 @dataclass
 class PartitionResponder:
-    """A dependency that builds the response to one dataset request."""
+    """Builds the response to one dataset request."""
 
     request: Request
-    engine: EngineDependency
-    version: Annotated[
-        str | None, Query(description="The dataset's version in `/meta`, used as a cache key.")
-    ] = None
+    engine: Engine
+    requested_version: str | None
 
     def build_response(self, dataset: str, partition_key: str = "") -> Response:
         published_version, etag, gzip_body = self.load_partition(dataset, partition_key)
         headers = {
-            "Cache-Control": get_cache_control(self.version, published_version),
+            "Cache-Control": get_cache_control(self.requested_version, published_version),
             # Weak, because the gzip and identity encodings share it.
             "ETag": f'W/"{etag}"',
             "Vary": "Accept-Encoding",
@@ -86,4 +84,15 @@ class PartitionResponder:
         raise HTTPException(404, f"Dataset {dataset} has no partition for this region code.")
 
 
-PartitionResponderDependency = Annotated[PartitionResponder, Depends()]
+# FastAPI would run a synchronous dependency in its thread pool, which lowers throughput.
+async def create_partition_responder(
+    request: Request,
+    engine: EngineDependency,
+    version: Annotated[
+        str | None, Query(description="The dataset's version in `/meta`, used as a cache key.")
+    ] = None,
+) -> PartitionResponder:
+    return PartitionResponder(request, engine, version)
+
+
+PartitionResponderDependency = Annotated[PartitionResponder, Depends(create_partition_responder)]

@@ -24,13 +24,16 @@ def parse_database_url(database_url: str) -> URL:
     return url
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, *, autocommit: bool = False) -> Engine:
     """Create an engine for a `postgresql://` URL. It connects on first use."""
     return create_engine(
         parse_database_url(database_url).set(drivername="postgresql+psycopg"),
+        isolation_level="AUTOCOMMIT" if autocommit else "READ COMMITTED",
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         # Replaces pooled connections that a PostgreSQL restart has closed.
         pool_pre_ping=True,
+        # SQLAlchemy would reopen overflow connections continually under load.
+        max_overflow=0,
         # Query parameters include a user's workplace code, which must not reach a log.
         hide_parameters=True,
     )

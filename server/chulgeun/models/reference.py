@@ -85,6 +85,5 @@ class TransitStop(SQLModel, table=True):
     kind: str = Field(primary_key=True)
     id: str = Field(primary_key=True)
     name: str
-    dong_code: str
     lat: float
     lng: float

@@ -128,8 +128,9 @@ def _serialise_partitions(
 ) -> DatasetContent:
     """Split `rows` by their `partition_key` column. A key without rows gets an empty array."""
     partitions = dict.fromkeys(partition_keys, b"[]")
-    for (key,), partition_rows in rows.rename(to_camel).group_by("partitionKey"):
-        partitions[key] = partition_rows.drop("partitionKey").write_json().encode()
+    frames = rows.rename(to_camel).partition_by("partitionKey", include_key=False, as_dict=True)
+    for (key,), frame in frames.items():
+        partitions[key] = frame.write_json().encode()
     return DatasetContent(name, sources, rows.height, partitions)
 
 

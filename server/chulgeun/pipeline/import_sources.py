@@ -1,6 +1,7 @@
 """The import: from a directory of published files to the data that the API serves."""
 
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from pathlib import Path
 
@@ -14,9 +15,9 @@ from chulgeun.core.errors import ChulgeunError
 from chulgeun.pipeline import publication
 from chulgeun.pipeline.datasets import build_datasets
 from chulgeun.pipeline.progress import print_summary, show_stage
-from chulgeun.pipeline.reference_data import SourceDirectory, build_reference_data
+from chulgeun.pipeline.reference_data import ReferenceData, SourceDirectory, build_reference_data
 from chulgeun.pipeline.reference_tables import replace_reference_tables
-from chulgeun.pipeline.response_bodies import prepare_dataset
+from chulgeun.pipeline.response_bodies import PreparedDataset, prepare_dataset
 
 
 def import_sources(
@@ -38,11 +39,12 @@ def import_sources(
         published_meta = publication.load_published_meta(session)
 
         data = build_reference_data(sources)
-        with show_stage(console, "Building datasets"):
-            datasets = [
-                prepare_dataset(content, data.ref_months, is_sample=is_sample)
-                for content in build_datasets(data)
-            ]
+        with show_stage(console, "Building datasets"), ThreadPoolExecutor() as executor:
+            # PostgreSQL does most of the work of COPY, so the bodies are built in the meantime.
+            future = executor.submit(_prepare_datasets, data, is_sample=is_sample)
+            if not dry_run:
+                replace_reference_tables(session, data)
+            datasets = future.result()
         print_summary(console, sources.reports)
         if not allow_row_count_decrease:
             publication.check_row_counts(datasets, published_meta)
@@ -51,7 +53,6 @@ def import_sources(
             return
 
         with show_stage(console, "Publishing"):
-            replace_reference_tables(session, data)
             publication.replace_datasets(session, datasets, published_meta)
             session.commit()
     console.print(
@@ -59,6 +60,13 @@ def import_sources(
         f"{data.ref_months['transactions']}.",
         highlight=False,
     )
+
+
+def _prepare_datasets(data: ReferenceData, *, is_sample: bool) -> list[PreparedDataset]:
+    return [
+        prepare_dataset(content, data.ref_months, is_sample=is_sample)
+        for content in build_datasets(data)
+    ]
 
 
 @contextmanager

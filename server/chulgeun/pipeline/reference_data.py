@@ -79,9 +79,12 @@ def build_reference_data(sources: SourceDirectory) -> ReferenceData:
         report.stored_count = residence_rows.height
     stat_region_codes = derive_stat_regions(residence_rows, regions)
     with sources.open_source("boundaries") as (directory, report):
-        dongs = align_edges(read_boundaries(directory, regions, report))
+        dongs = read_boundaries(directory, regions, report)
         report.stored_count = len(dongs)
-        districts = dissolve_districts(dongs)
+        aligned_dongs = align_edges(dongs)
+        districts = dissolve_districts(aligned_dongs)
+        # Both parts of 화성시 능동 are published with the same polygon, and only one is aligned.
+        dongs |= aligned_dongs
         shapes = describe_shapes(dongs, districts, stat_region_codes)
     region_rows = build_regions(regions, stat_region_codes, shapes)
     locator = DongLocator(dongs, districts.values())

@@ -1,11 +1,13 @@
 """Derives district polygons, centroids, areas and map boundaries from the dong polygons."""
 
+import json
 from collections import defaultdict
 from collections.abc import Iterable
 
 import numpy as np
 import polars as pl
 import shapely
+from shapely.geometry import mapping
 
 from chulgeun.sources.geometry import (
     METRIC_CRS,
@@ -29,19 +31,24 @@ COORDINATE_GRID_DEGREES = 0.00001
 def align_edges(polygons: Polygons) -> Polygons:
     """Remove the slivers and overlaps between neighbours, so that they share their edges exactly.
 
-    All outlines together cut the plane into faces, and each face goes to one polygon.
+    All outlines together cut the plane into faces, and each face goes to the nearest polygon.
+    A polygon that another one covers entirely can be absent from the result.
     """
-    codes = np.array(list(polygons))
+    codes = list(polygons)
     tree = shapely.STRtree(list(polygons.values()))
     outlines = shapely.union_all(shapely.boundary(tree.geometries))
     faces = shapely.get_parts(shapely.polygonize([outlines]))
-    (face_indexes, polygon_indexes), distances = tree.query_nearest(
-        shapely.point_on_surface(faces), all_matches=False, return_distance=True
+    index_pairs, distances = tree.query_nearest(
+        shapely.point_on_surface(faces), return_distance=True
     )
-    faces = faces[face_indexes]
     mean_widths = 2 * shapely.area(faces) / shapely.length(faces)
-    is_land = (distances == 0) | (mean_widths < MAX_SLIVER_WIDTH_M)
-    return _merge_by_code(codes[polygon_indexes[is_land]].tolist(), faces[is_land])
+    is_land = (distances == 0) | (mean_widths[index_pairs[0]] < MAX_SLIVER_WIDTH_M)
+    # Where polygons overlap, the last one gets the face.
+    face_codes = {
+        face_index: codes[polygon_index]
+        for face_index, polygon_index in sorted(index_pairs.T[is_land].tolist())
+    }
+    return _merge_by_code(face_codes.values(), faces[list(face_codes)])
 
 
 def dissolve_districts(aligned_dongs: Polygons) -> Polygons:
@@ -81,14 +88,19 @@ def _simplify_boundaries(polygons: Polygons, tolerance_m: float) -> dict[str, st
     boundaries = shapely.coverage_simplify(list(polygons.values()), tolerance_m)
     boundaries = repair_polygons(transform_geometries(boundaries, METRIC_CRS, WGS84))
     boundaries = shapely.orient_polygons(shapely.set_precision(boundaries, COORDINATE_GRID_DEGREES))
-    return dict(zip(polygons, shapely.to_geojson(boundaries), strict=True))
+    # shapely.to_geojson writes some rounded coordinates with 17 digits.
+    return {
+        code: json.dumps(mapping(boundary), separators=(",", ":"))
+        for code, boundary in zip(polygons, boundaries, strict=True)
+    }
 
 
 def _merge_by_code(codes: Iterable[str], polygons: Iterable[shapely.Geometry]) -> Polygons:
+    """Merge polygons whose edges are aligned."""
     parts = defaultdict(list)
     for code, polygon in zip(codes, polygons, strict=True):
         parts[code].append(polygon)
-    return {code: shapely.union_all(parts[code]) for code in sorted(parts)}
+    return {code: shapely.coverage_union_all(parts[code]) for code in sorted(parts)}
 
 
 def _fill_small_holes(polygon: shapely.Geometry) -> shapely.Geometry:

@@ -39,6 +39,8 @@ def _find_renames(rows: pl.DataFrame) -> pl.DataFrame:
     contracts = (
         rows.select(*CONTRACT_KEY, "name", "download_index")
         .join(shared_parcels, on=PARCEL_KEY, how="semi")
+        # Downloads differ in the number of decimals of an area.
+        .with_columns(pl.col("area_m2").round())
         .unique()
     )
     return (

@@ -12,6 +12,7 @@ from chulgeun.pipeline.datasets import DatasetContent
 from chulgeun.sources.catalogue import SAMPLE_CREDIT, SOURCE_CREDITS
 
 HASH_LENGTH = 16
+GZIP_LEVEL = 6
 
 
 @dataclass(frozen=True)
@@ -35,7 +36,7 @@ def prepare_dataset(
 
     def create_partition(key: str) -> DatasetPartition:
         body = b'%s,"rows":%s}' % (envelope_json.removesuffix(b"}"), content.partitions[key])
-        gzip_body = gzip.compress(body, mtime=0)
+        gzip_body = gzip.compress(body, GZIP_LEVEL, mtime=0)
         etag = hashlib.sha256(gzip_body).hexdigest()[:HASH_LENGTH]
         return DatasetPartition(
             dataset=content.name, partition_key=key, etag=etag, gzip_body=gzip_body

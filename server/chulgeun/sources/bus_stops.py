@@ -20,17 +20,16 @@ COLUMNS = [
 ]
 VALUE_TYPES = {"id": TEXT, "name": TEXT, "lat": LATITUDE, "lng": LONGITUDE}
 
-# The id prefix of each province's bus information system.
-ID_PREFIXES = {"11": "SEB", "28": "ICB", "41": "GGB"}
+# The bus information systems of Gyeonggi, Incheon and Seoul.
+ID_PREFIXES = ["GGB", "ICB", "SEB"]
 # Points that buses pass without stopping.
 VIRTUAL_STOP_PATTERN = r"미정차|\((가상|경유|미경유)\)"
 
 
 def read_bus_stops(directory: Path, locator: DongLocator, report: SourceReport) -> pl.DataFrame:
-    """Return `id`, `name`, `lat`, `lng` and `dong_code` of each stop in the capital area."""
+    """Return `id`, `name`, `lat` and `lng` of each stop in the capital area."""
     table = read_only_table(directory, COLUMNS)
-    id_prefix = pl.col("id").str.head(3)
-    is_other_system = ~id_prefix.is_in(list(ID_PREFIXES.values())).fill_null(True)
+    is_other_system = ~pl.col("id").str.head(3).is_in(ID_PREFIXES).fill_null(True)
     is_outside = locator.is_outside_capital_area(table.rows.filter(~is_other_system))
     rows = parse_rows(table, VALUE_TYPES, report, is_ignored=is_other_system | is_outside)
     rows = rows.filter(~pl.col("name").str.contains(VIRTUAL_STOP_PATTERN))
@@ -38,11 +37,5 @@ def read_bus_stops(directory: Path, locator: DongLocator, report: SourceReport) 
         raise SourceError(f"{table.file.label}: no stop is in Seoul, Gyeonggi or Incheon.")
 
     # Each system also lists the stops that its buses use in other provinces, by the same number.
-    is_local_system = id_prefix == pl.col("dong_code").str.head(2).replace(ID_PREFIXES)
-    return (
-        rows.with_columns(locator.find_dong_codes(rows))
-        .sort(~is_local_system, "id", "row_number")
-        .select(pl.col("id").str.slice(3), "name", "lat", "lng", "dong_code")
-        .unique("id", keep="first")
-        .sort("id")
-    )
+    stops = rows.sort("id", "row_number").select(pl.col("id").str.slice(3), "name", "lat", "lng")
+    return stops.unique("id", keep="first", maintain_order=True)

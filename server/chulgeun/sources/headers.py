@@ -7,6 +7,8 @@ from dataclasses import dataclass
 
 from chulgeun.sources.files import SourceError, SourceFile
 
+HANGUL_WORD = re.compile("[가-힣]+")
+
 
 @dataclass(frozen=True)
 class Column:
@@ -74,5 +76,5 @@ def _match_column(column: Column, titles: list[str]) -> list[int]:
     return exact_indexes or [
         index
         for index, title in enumerate(titles)
-        if (first_word := re.search("[가-힣]+", title)) and first_word[0] in expected_titles
+        if (first_word := HANGUL_WORD.search(title)) and first_word[0] in expected_titles
     ]

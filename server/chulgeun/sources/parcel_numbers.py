@@ -4,16 +4,22 @@ import polars as pl
 
 from chulgeun.sources.values import ValueType, remove_whitespace
 
-PNU = ValueType(
-    "a PNU of 19 digits (Excel rounds it unless the column is formatted as text)",
-    lambda cell: pl.when(cell.str.contains("^[0-9]{19}$")).then(cell),
-)
-
 SURVEYED_PARCEL_PATTERN = r"^(?<mountain>산)?(?<main>[0-9]{1,4})(?:-(?<sub>[0-9]{1,4}))?$"
 # Excel reads 28-1 and 1-64 as dates, and saves them as 01월 28일, 28-Jan, Jan-64 or 2026-01-28.
 DATE_PATTERN = (
     r"[0-9]월|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|^[0-9]+[-./][0-9]+[-./][0-9]+"
 )
+# Among this many parcels, some always have a 부번 (the last four digits of the PNU).
+MIN_ROW_COUNT_WITH_SUB_NUMBERS = 1000
+
+
+def parse_pnu(cell: pl.Expr) -> pl.Expr:
+    # Excel keeps 15 digits of a number, so it saves 1.16801E+18, or zeros as the last four digits.
+    is_rounded = cell.str.ends_with("0000").all() & (cell.len() >= MIN_ROW_COUNT_WITH_SUB_NUMBERS)
+    return pl.when(cell.str.contains("^[0-9]{19}$"), ~is_rounded).then(cell)
+
+
+PNU = ValueType("a PNU of 19 exact digits (Excel rounds it unless it is opened as text)", parse_pnu)
 
 
 def normalise_parcel(text: pl.Expr, main_number: pl.Expr, sub_number: pl.Expr) -> pl.Expr:

@@ -2,7 +2,6 @@
 
 import csv
 import io
-import unicodedata
 import warnings
 import zipfile
 from collections.abc import Sequence
@@ -102,7 +101,9 @@ def _decode_text(file: SourceFile) -> str:
         raise SourceError(
             f"{file.label}: the file is truncated, or is not UTF-8, CP949 or UTF-16 text."
         )
-    return unicodedata.normalize("NFC", str(match)).replace("\r\n", "\n").replace("\r", "\n")
+    text = str(match)
+    # Excel's "CSV (Macintosh)" format ends its lines with CR alone.
+    return text if "\n" in text else text.replace("\r", "\n")
 
 
 def _split_first_rows(text: str, delimiter: str) -> list[list[str]]:
@@ -194,11 +195,13 @@ def _create_table(
 ) -> Table:
     absent_names = [column.name for column in columns if column.name not in header.matches]
     rows = (
-        rows.select(pl.all().str.strip_chars())
+        rows.lazy()
+        .select(pl.all().str.strip_chars().str.normalize("NFC"))
         .select(pl.when(~pl.all().is_in(MISSING_VALUES)).then(pl.all()))
         .with_row_index("row_number", offset=header.row_index + 2)
         .filter(pl.any_horizontal(pl.exclude("row_number").is_not_null()))
         .with_columns(pl.lit(None, pl.String).alias(name) for name in absent_names)
+        .collect()
     )
     if rows.is_empty():
         raise SourceError(f"{file.label}: the file is empty below its header.")

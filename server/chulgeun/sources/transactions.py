@@ -112,7 +112,8 @@ def _parse_download(
         report,
         is_ignored=is_address_outside_capital_area(pl.col("address")),
     )
-    name = pl.col("name")
+    # CSV downloads replace 샾 with a question mark.
+    name = pl.col("name").str.replace("더?", "더샾", literal=True)
     has_name = ~name.str.contains(UNNAMED_PATTERN) & name.ne_missing(pl.col("parcel"))
     return (
         rows.lazy()

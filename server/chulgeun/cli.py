@@ -44,7 +44,9 @@ def run_migrations() -> None:
 def run_import(
     directory: Annotated[
         Path,
-        typer.Argument(exists=True, file_okay=False, help="Has one subdirectory per source."),
+        typer.Argument(
+            exists=True, file_okay=False, help="The directory with one subdirectory per source."
+        ),
     ],
     dry_run: Annotated[
         bool, typer.Option("--dry-run", help="Print the summary and publish nothing.")

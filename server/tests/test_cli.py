@@ -64,6 +64,15 @@ def test_migrate_prepares_a_new_database(unmigrated_database_url):
     assert run_cli(unmigrated_database_url, "report-usage").exit_code == 0
 
 
+def test_migrate_reports_a_read_only_database(unmigrated_database_url, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setenv("PGOPTIONS", "-c default_transaction_read_only=on")
+        result = run_cli(unmigrated_database_url, "migrate")
+
+    assert result.exit_code == 1
+    assert "A statement failed" in result.stderr
+
+
 def test_import_publishes_every_dataset(database_url, engine, sample_directory):
     result = run_cli(database_url, "import-sources", sample_directory)
 

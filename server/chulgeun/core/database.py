@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from sqlalchemy import URL, Engine, create_engine, make_url
-from sqlalchemy.exc import ArgumentError, DBAPIError, OperationalError
+from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from chulgeun.core.errors import ChulgeunError
 from chulgeun.core.settings import DATABASE_URL_FORMAT
@@ -32,7 +32,7 @@ def create_database_engine(database_url: str, *, autocommit: bool = False) -> En
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         # Replaces pooled connections that a PostgreSQL restart has closed.
         pool_pre_ping=True,
-        # SQLAlchemy would reopen overflow connections continually under load.
+        # Overflow connections are closed after each use, so under load they lower throughput.
         max_overflow=0,
         # Query parameters include a user's workplace code, which must not reach a log.
         hide_parameters=True,
@@ -46,7 +46,7 @@ def format_database_address(engine: Engine) -> str:
 
 @contextmanager
 def open_database(database_url: str) -> Iterator[Engine]:
-    """Yield an engine for a command, and convert connection failures to ChulgeunError."""
+    """Yield an engine for a command, and convert database errors to ChulgeunError."""
     engine = create_database_engine(database_url)
     address = format_database_address(engine)
     try:
@@ -54,11 +54,11 @@ def open_database(database_url: str) -> Iterator[Engine]:
     except DBAPIError as error:
         raise ChulgeunError(
             f"Cannot connect to {address}. "
-            f"Start PostgreSQL, or set DATABASE_URL to its address.\n{error.orig}"
+            f"Start PostgreSQL, or set DATABASE_URL to the correct address.\n{error.orig}"
         ) from error
     try:
         yield engine
-    except OperationalError as error:
+    except DBAPIError as error:
         raise ChulgeunError(f"A statement failed on {address}.\n{error.orig}") from error
     finally:
         engine.dispose()

@@ -8,13 +8,13 @@ import os
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from chulgeun.pipeline.import_sources import import_sources
 from rich.console import Console
 from sqlalchemy import Engine, text
 from sqlmodel import select
 
 import chulgeun
 from chulgeun.models.publication import DatasetMeta
+from chulgeun.pipeline.import_sources import import_sources
 from dev import sample_data
 
 FINGERPRINT_PREFIX = "development import "
@@ -64,7 +64,11 @@ def read_file_states(directory: Path) -> list[str]:
         for file_name in file_names
         if not file_name.endswith(".pyc")
     ]
-    return sorted(f"{path} {path.stat().st_size} {path.stat().st_mtime_ns}" for path in paths)
+    return sorted(
+        f"{path} {path.stat().st_size} {path.stat().st_mtime_ns}"
+        for path in paths
+        if path.is_file()
+    )
 
 
 def compute_fingerprint(engine: Engine, file_states: list[str]) -> str:

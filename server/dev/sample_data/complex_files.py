@@ -6,10 +6,10 @@ from dev.sample_data.complexes import APARTMENT, Complex
 from dev.sample_data.csv_files import write_csv
 
 REGISTER_HEADER = (
-    *("단지고유번호", "필지고유번호", "주소"),
-    *("단지명_공시가격", "단지명_건축물대장", "단지명_도로명주소"),
-    *("단지종류", "세대수", "사용승인일"),
-)
+    "단지고유번호", "필지고유번호", "주소",
+    "단지명_공시가격", "단지명_건축물대장", "단지명_도로명주소",
+    "단지종류", "세대수", "사용승인일",
+)  # fmt: skip
 
 
 def write_parcels(output_directory: Path, complexes: list[Complex]) -> None:

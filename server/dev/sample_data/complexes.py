@@ -8,10 +8,10 @@ from shapely import MultiPolygon, Point
 from dev.sample_data.geography import Dong, Station, generate_nearby_point
 
 NAME_PREFIXES = (
-    *("가람", "고운", "나래", "너울", "노을", "누리", "늘봄", "다솜", "다온", "도담"),
-    *("라온", "마루", "미리내", "바른", "별하", "보람", "새론", "소담", "아라", "여울"),
-    *("온새미", "윤슬", "이든", "하람", "한결", "해솔"),
-)
+    "가람", "고운", "나래", "너울", "노을", "누리", "늘봄", "다솜", "다온", "도담",
+    "라온", "마루", "미리내", "바른", "별하", "보람", "새론", "소담", "아라", "여울",
+    "온새미", "윤슬", "이든", "하람", "한결", "해솔",
+)  # fmt: skip
 MISSING_PARCEL_PROBABILITY = 0.04
 MISSING_UNITS_PROBABILITY = 0.1
 UNNAMED_VILLA_PROBABILITY = 0.08

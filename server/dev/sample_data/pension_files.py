@@ -13,9 +13,9 @@ from dev.sample_data.geography import District, Dong, estimate_distance_m, group
 
 RESIDENCE_MONTH = "2025-12"
 RESIDENCE_HEADER = (
-    *("기준년월", "거주지주소코드", "거주시도명", "거주시군구명"),
-    *("직장주소코드", "직장시도명", "직장시군구명", "연령대", "성별", "가입자수", "동일지역여부"),
-)
+    "기준년월", "거주지주소코드", "거주시도명", "거주시군구명",
+    "직장주소코드", "직장시도명", "직장시군구명", "연령대", "성별", "가입자수", "동일지역여부",
+)  # fmt: skip
 # The key is the exclusive upper bound of a five-year band, as in the published file.
 SHARE_BY_AGE_BAND = {
     20: 0.01,
@@ -33,13 +33,13 @@ COMMUTE_DECAY_DISTANCE_M = 9000
 
 WORKPLACE_MONTH = "2026-10"
 WORKPLACE_HEADER = (
-    *("자료생성년월", "사업장명", "사업장가입상태코드 1 등록 2 탈퇴"),
-    *("사업장지번상세주소", "고객법정동주소코드", "가입자수"),
-)
+    "자료생성년월", "사업장명", "사업장가입상태코드 1 등록 2 탈퇴",
+    "사업장지번상세주소", "고객법정동주소코드", "가입자수",
+)  # fmt: skip
 BUSINESS_DONG_NAMES = {
-    *("가산동", "구로동", "마곡동", "매탄동", "문정동", "사직동", "삼성동", "삼평동"),
-    *("상암동", "서초동", "송도동", "여의도동", "역삼동", "충무로1가"),
-}
+    "가산동", "구로동", "마곡동", "매탄동", "문정동", "사직동", "삼성동", "삼평동",
+    "상암동", "서초동", "송도동", "여의도동", "역삼동", "충무로1가",
+}  # fmt: skip
 
 
 def write_residence_stats(output_directory: Path, dongs: list[Dong], random: Random) -> None:

@@ -11,6 +11,7 @@ from chulgeun.sources.tables import read_only_table
 from chulgeun.sources.validation import SourceReport, check_capital_area_rows, parse_rows
 from chulgeun.sources.values import (
     COUNT,
+    ValueType,
     allow_missing,
     create_choice_type,
     is_code_outside_capital_area,
@@ -24,12 +25,17 @@ COLUMNS = [
     Column("address_name", ["단지명_도로명주소"]),
     Column("type", ["단지종류"]),
     Column("units", ["세대수"]),
-    Column("approval_date", ["사용승인일"]),
+    Column("approval_year", ["사용승인일"]),
 ]
+YEAR_OF_DATE = ValueType(
+    "a date such as 2005-03-01",
+    lambda cell: cell.str.extract(r"\b([0-9]{4})([0-9]{4})?(?:[^0-9]|$)").cast(pl.Int32),
+)
 VALUE_TYPES = {
     "pnu": PNU,
     "type": create_choice_type({"1": "apartment", "2": "villa", "3": "villa"}),
     "units": allow_missing(COUNT),
+    "approval_year": allow_missing(YEAR_OF_DATE),
 }
 
 
@@ -46,8 +52,8 @@ def read_complex_register(
     entries = rows.select(
         "pnu",
         "type",
+        "approval_year",
         names=pl.concat_list(names),
         units=pl.when(pl.col("units") > 0).then("units"),
-        approval_year=pl.col("approval_date").str.extract("((19|20)[0-9]{2})").cast(pl.Int32),
     )
     return regions.update_pnu_codes(entries)

@@ -34,7 +34,7 @@ from chulgeun.sources.headers import (
 TABLE_SUFFIXES = {".csv", ".tsv", ".txt", ".xlsx"}
 ENCODINGS = ["utf_8", "cp949", "utf_16"]
 DELIMITERS = ",;\t"
-MISSING_VALUES = ["", "-"]
+MISSING_VALUES = ["", "-", "--"]
 HEADER_SEARCH_ROW_COUNT = 50
 HEADER_SEARCH_LENGTH = 50_000
 # Holds the cell after the header's last. A value there means that the row's cells have shifted.

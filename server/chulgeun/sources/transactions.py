@@ -1,8 +1,10 @@
 """국토교통부 실거래가 공개시스템 downloads: sales and leases of three building types."""
 
 import re
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, timedelta
+from functools import partial
 from pathlib import Path
 
 import polars as pl
@@ -24,6 +26,7 @@ from chulgeun.sources.values import (
     is_address_outside_capital_area,
     parse_integer,
     remove_whitespace,
+    replace_control_characters,
 )
 
 COLUMNS = [
@@ -45,6 +48,7 @@ COLUMNS = [
     Column("housing_type", ["주택유형"], is_required=False),
 ]
 
+READER_THREAD_COUNT = 3
 MONTHLY_RENT = "monthly-rent"
 FIRST_REPORTING_DATE = date(2006, 1, 1)
 # From this month on, every sale download has the column 해제사유발생일.
@@ -72,27 +76,35 @@ def read_transactions(
 
     A row's `download_index` is the index of its coverage. `name` is "" for an unnamed building.
     """
-    frames = []
-    coverages: list[Coverage] = []
-    for file in sorted(list_data_files(directory, TABLE_SUFFIXES), key=_get_download_order):
-        table = read_table(file, COLUMNS)
-        preamble.check_unfiltered(table)
-        is_rent = "보증금" in table.titles["price_manwon"]
-        building_type = preamble.find_building_type(table, is_rent=is_rent)
-        rows = _parse_download(table, regions, report, is_rent=is_rent)
-        if rows.is_empty():
-            continue
-        frames.append(rows.with_columns(type=pl.lit(building_type), download_index=len(coverages)))
-
-        dates = rows["contract_date"].unique()
-        first_date, last_date = preamble.parse_period(table) or (min(dates), max(dates))
-        area_codes = preamble.parse_region(table, regions) or set(rows["area_code"].unique())
-        contract_types = set(rows["contract_type"].unique())
-        coverages.append(
-            Coverage(building_type, is_rent, contract_types, area_codes, first_date, last_date)
-        )
+    files = sorted(list_data_files(directory, TABLE_SUFFIXES), key=_get_download_order)
+    file_reports = [SourceReport() for _ in files]
+    with ThreadPoolExecutor(READER_THREAD_COUNT) as executor:
+        results = executor.map(partial(_read_download, regions), files, file_reports)
+        downloads = [download for download in results if download is not None]
+    for file_report in file_reports:
+        report.add_file_report(file_report)
     check_capital_area_rows(f"{directory.name}/", report)
-    return pl.concat(frames), coverages
+    frames = [rows.with_columns(download_index=index) for index, (rows, _) in enumerate(downloads)]
+    return pl.concat(frames), [coverage for _, coverage in downloads]
+
+
+def _read_download(
+    regions: RegionIndex, file: SourceFile, report: SourceReport
+) -> tuple[pl.DataFrame, Coverage] | None:
+    """Return None for a download that has no row in the capital area."""
+    table = read_table(file, COLUMNS)
+    preamble.check_unfiltered(table)
+    is_rent = "보증금" in table.titles["price_manwon"]
+    building_type = preamble.find_building_type(table, is_rent=is_rent)
+    rows = _parse_contracts(table, regions, report, is_rent=is_rent)
+    if rows.is_empty():
+        return None
+    dates = rows["contract_date"].unique()
+    first_date, last_date = preamble.parse_period(table) or (min(dates), max(dates))
+    area_codes = preamble.parse_region(table, regions) or set(rows["area_code"].unique())
+    contract_types = set(rows["contract_type"].unique())
+    coverage = Coverage(building_type, is_rent, contract_types, area_codes, first_date, last_date)
+    return rows.with_columns(type=pl.lit(building_type)), coverage
 
 
 def _get_download_order(file: SourceFile) -> tuple[str, str]:
@@ -101,7 +113,7 @@ def _get_download_order(file: SourceFile) -> tuple[str, str]:
     return timestamp[0] if timestamp else "", file.name
 
 
-def _parse_download(
+def _parse_contracts(
     table: Table, regions: RegionIndex, report: SourceReport, *, is_rent: bool
 ) -> pl.DataFrame:
     _check_deal_columns(table, is_rent=is_rent)
@@ -113,7 +125,7 @@ def _parse_download(
         is_ignored=is_address_outside_capital_area(pl.col("address")),
     )
     # CSV downloads replace 샾 with a question mark.
-    name = pl.col("name").str.replace("더?", "더샾", literal=True)
+    name = replace_control_characters(pl.col("name")).str.replace("더?", "더샾", literal=True)
     has_name = ~name.str.contains(UNNAMED_PATTERN) & name.ne_missing(pl.col("parcel"))
     return (
         rows.lazy()

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field
+from typing import Self
 
 import polars as pl
 
@@ -20,6 +21,11 @@ class SourceReport:
     stored_count: int = 0
     rejections: list[str] = field(default_factory=list)
     notes: list[str] = field(default_factory=list)
+
+    def add_file_report(self, file_report: Self) -> None:
+        self.read_count += file_report.read_count
+        self.capital_area_count += file_report.capital_area_count
+        self.rejections += file_report.rejections
 
 
 def parse_rows(

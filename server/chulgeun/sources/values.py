@@ -51,7 +51,8 @@ def limit_range(number: pl.Expr, minimum: float, maximum: float) -> pl.Expr:
 
 
 def parse_integer(cell: pl.Expr) -> pl.Expr:
-    """Parse `1234` or `1,234`. `1.234` and `12,34` are ambiguous, and become null."""
+    """Parse `1234`, `1,234` or `1234.0`. `1.234` and `12,34` are ambiguous, and become null."""
+    cell = cell.str.strip_suffix(".0")
     integer = cell.str.replace_all(",", "", literal=True).cast(pl.Int32, strict=False)
     return pl.when(cell.str.contains(r"^-?([0-9]+|[0-9]{1,3}(,[0-9]{3})+)$")).then(integer)
 
@@ -80,7 +81,11 @@ def remove_whitespace(text: pl.Expr) -> pl.Expr:
     return text.str.replace_all(r"\s+", "")
 
 
-TEXT = ValueType("text", lambda cell: cell)
+def replace_control_characters(text: pl.Expr) -> pl.Expr:
+    return text.str.replace_all(r"[[:cntrl:]]+", " ")
+
+
+TEXT = ValueType("text", replace_control_characters)
 MONTH = ValueType("a month such as 2026-10 or 202610", parse_month)
 COUNT = create_integer_type("a count", 0, 10_000_000)
 LATITUDE = create_decimal_type("a latitude", 33, 39)

@@ -45,6 +45,8 @@ def parse_download(directory, rows, conditions=None, report=None):
         (SALE | {"층": "-1"}, "floor", -1),
         (SALE | {"층": "-"}, "floor", None),
         (SALE | {"건축년도": "0"}, "build_year", None),
+        (SALE | {"건축년도": "2005.0"}, "build_year", 2005),
+        (SALE | {"단지명": "가온\n1차"}, "name", "가온 1차"),
         (SALE | {"단지명": "가온더?"}, "name", "가온더샾"),
         (SALE | {"시군구": "경기도 화성시 서신면 사곳리"}, "area_code", "4159133032"),
         (SALE | {"시군구": "경기도 부천원미구 중동"}, "area_code", "4119210800"),

@@ -10,7 +10,7 @@ import {
   HITBOX_SIZE_BY_SOURCE,
   ZOOM_RANGE,
 } from '../src/components/map/mapRenderer';
-import { buildGreyStyle } from '../src/components/map/mapStyle';
+import { buildGreyStyle, omitTextLayers } from '../src/components/map/mapStyle';
 
 /** As on a phone, the topmost source with a feature in its hitbox receives the press. */
 function queryPressedFeature(map, { point, lngLat }) {
@@ -90,6 +90,13 @@ const MapLibreRenderer = (props) => {
     onBaseMapUnavailable();
     return () => map.remove();
   }, [onBaseMapUnavailable]);
+
+  useEffect(() => {
+    for (const { id, paint } of omitTextLayers(overlay.layers)) {
+      for (const [name, value] of Object.entries(paint))
+        loadedMap?.setPaintProperty(id, name, value);
+    }
+  }, [loadedMap, overlay.layers]);
 
   useEffect(() => {
     loadedMap?.fitBounds([bounds.sw, bounds.ne], { padding, duration: CAMERA_ANIMATION_MS });

@@ -3,6 +3,7 @@ body {
   word-break: keep-all;
 }
 
+canvas:focus,
 input:focus {
   outline: none;
 }

@@ -23,7 +23,7 @@ export const ReferenceDataProvider = ({ children }) => {
   const regions = regionsQuery.data?.rows;
 
   const regionIndex = useMemo(() => (regions ? createRegionIndex(regions) : null), [regions]);
-  const hasLoadFailed = regionsQuery.isError;
+  const hasLoadFailed = regionsQuery.isError || metaQuery.isLoadingError;
   const referenceData = useMemo(
     () => ({ metaByDataset: keyBy(metaRows, 'dataset'), hasLoadFailed }),
     [metaRows, hasLoadFailed],

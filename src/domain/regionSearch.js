@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import { createSearchKey, parseQuery } from './hangulSearch';
-import { isDong, isStatRegion } from './regions';
+import { isDong, isStatRegion, omitCityName } from './regions';
 
 const MAX_RESULT_COUNT = 50;
 const SIDO_SUFFIX = /(서울|인천)\s*(?:특별시|광역시|시(?=\s|$))|(경기)도(?=\s|$)/;
@@ -13,8 +13,7 @@ function createEntry({ id, region, station = null, name, parentPath }) {
     station,
     name,
     parentPath,
-    // The last word, so that 분당 is a prefix match for 성남시 분당구.
-    nameKey: createSearchKey(name.split(' ').pop()),
+    nameKey: createSearchKey(omitCityName(name)),
     pathKey: createSearchKey(`${parentPath} ${name}`),
   };
 }

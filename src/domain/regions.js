@@ -4,6 +4,9 @@ import sortBy from 'lodash/sortBy';
 /** 서울특별시, 경기도 and 인천광역시 are known by their first two syllables. */
 export const getSidoShortName = (sido) => sido.nameKo.slice(0, 2);
 
+/** The name without its city: 분당구 for 성남시 분당구. */
+export const omitCityName = (name) => name.split(' ').pop();
+
 export const getCentroid = (region) => ({ lat: region.centroidLat, lng: region.centroidLng });
 
 export const isDong = (region) => region.level === 'dong';

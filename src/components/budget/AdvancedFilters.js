@@ -53,7 +53,7 @@ const AdvancedFilters = ({ form, onExpand }) => {
           />
           <SwitchRow
             title="일부 면적만 맞아도 보기"
-            subtitle="중위가가 예산에 맞는 면적이 있으면 보여 드립니다."
+            subtitle="예산에 맞는 면적이 있는 단지도 포함합니다."
             isOn={values.matchesAnySize}
             onChange={(isOn) => setFieldValue('matchesAnySize', isOn)}
           />

@@ -20,7 +20,8 @@ const BudgetSummaryButton = ({ onPress }) => {
     >
       <Icon name="options-outline" />
       <ThemedText color="body" style={styles.summary}>
-        <ThemedText weight="bold">{priceText}</ThemedText> · {filtersText}
+        <ThemedText weight="bold">{priceText}</ThemedText>
+        {` · ${filtersText}`}
       </ThemedText>
       <Icon name="chevron-down" color="secondary" />
     </Card>

@@ -17,6 +17,9 @@ const COLORS_BY_APPEARANCE = {
   },
 };
 
+/** Labels of up to four characters get equal widths, and a longer label gets more. */
+const getSegmentWeight = (label) => 4 + Math.max(label.length, 4);
+
 const SegmentedControl = ({ label, options, value, onChange, appearance = 'onPage', style }) => {
   const colors = COLORS_BY_APPEARANCE[appearance];
   const selectedStyle = { ...elevations.control, backgroundColor: palette[colors.selection] };
@@ -34,7 +37,7 @@ const SegmentedControl = ({ label, options, value, onChange, appearance = 'onPag
             key={option.label}
             role="radio"
             aria-checked={isSelected}
-            style={styles.segment}
+            style={[styles.segment, { flex: getSegmentWeight(option.label) }]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.face, isSelected && selectedStyle]}>
@@ -61,7 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingHorizontal: TRACK_INSET,
   },
-  segment: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: TRACK_INSET },
+  segment: { minHeight: sizes.touchTarget, paddingVertical: TRACK_INSET },
   face: { borderRadius: radii.medium - TRACK_INSET, flexGrow: 1, justifyContent: 'center' },
   label: { textAlign: 'center' },
 });

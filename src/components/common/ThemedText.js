@@ -2,12 +2,13 @@ import { Children } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 
 import { FONT_FAMILY, fontVariants, fontWeights, MAX_FONT_SCALE, palette } from '../../theme';
+import { joinPhrases, joinSyllables } from '../../utils/lineBreaks';
 
-const WORD_JOINER = '\u2060';
-
-/** Android breaks Korean lines between any two syllables and has no text prop to prevent it. */
-const joinSyllables = (child) =>
-  typeof child === 'string' ? child.replace(/[가-힣](?=[가-힣])/g, `$&${WORD_JOINER}`) : child;
+function restrictLineBreaks(child) {
+  if (typeof child !== 'string') return child;
+  // Android breaks Korean lines between any two syllables and has no text prop to prevent it.
+  return Platform.OS === 'android' ? joinSyllables(joinPhrases(child)) : joinPhrases(child);
+}
 
 /** `variant`, `weight` and `color` are keys of the theme's fontVariants, fontWeights and palette. */
 const ThemedText = ({ variant = 'body', weight, color = 'heading', style, children, ...props }) => (
@@ -23,7 +24,7 @@ const ThemedText = ({ variant = 'body', weight, color = 'heading', style, childr
     ]}
     {...props}
   >
-    {Platform.OS === 'android' ? Children.map(children, joinSyllables) : children}
+    {Children.map(children, restrictLineBreaks)}
   </Text>
 );
 

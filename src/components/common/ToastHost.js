@@ -7,7 +7,7 @@ import { elevations, palette, radii, space } from '../../theme';
 import TitleBlock from './TitleBlock';
 
 // Below a title bar, so that a toast does not cover the back button.
-const TOP_OFFSET = 58;
+const TOP_OFFSET = 70;
 const STRIPE_COLORS = { info: palette.primary, warning: palette.star, error: palette.error };
 
 const ToastCard = ({ type, text1, text2, isVisible }) => {

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   row: { gap: space.tiny, paddingVertical: space.small },
   heading: { paddingHorizontal: space.cardGap },
   label: { flexGrow: 1 },
-  cells: { flexDirection: 'row', gap: 2 },
+  cells: { alignItems: 'flex-start', flexDirection: 'row', gap: 2 },
   emptyCell: { flex: 1 },
 });
 

@@ -58,13 +58,11 @@ const ComplexOverview = ({ complex, address, refMonth, detail }) => (
       dealType={detail.dealType}
       areaM2={detail.commonAreaM2}
     >
-      {detail.chartTransactions.length > 0 && (
-        <PriceChart
-          transactions={detail.chartTransactions}
-          refMonth={refMonth}
-          priceRange={detail.priceRange}
-        />
-      )}
+      <PriceChart
+        transactions={detail.chartTransactions}
+        refMonth={refMonth}
+        priceRange={detail.priceRange}
+      />
     </MedianCard>
     <JeonseRatioCard jeonseRatio={detail.jeonseRatio} />
   </View>

@@ -16,7 +16,7 @@ const describeMedian = (price) =>
 function describeRatio({ ratio, hasSeveralSizes, jeonse, purchase }) {
   if (ratio !== null) return `전세 ${describeMedian(jeonse)} ÷ 매매 ${describeMedian(purchase)}`;
   if (hasSeveralSizes) return '면적을 하나 고르면 매매가 대비 전세가를 계산합니다.';
-  return '같은 면적의 매매와 전세가 12개월간 3건씩 있어야 계산합니다.';
+  return '같은 면적의 매매와 전세가 12개월간 각각 3건 이상일 때 계산합니다.';
 }
 
 const JeonseRatioCard = ({ jeonseRatio }) => (
@@ -28,7 +28,7 @@ const JeonseRatioCard = ({ jeonseRatio }) => (
     {jeonseRatio.ratio >= JEONSE_RATIO_CAUTION_THRESHOLD && (
       <Notice
         isWarning
-        text="전세가가 매매가의 80% 이상입니다. 계약 전에 등기부등본과 전세보증보험 가입 가능 여부를 확인하세요."
+        text="전세 보증금이 매매가의 80% 이상입니다. 계약 전에 등기부등본과 전세보증보험 가입 가능 여부를 확인하세요."
       />
     )}
   </Card>

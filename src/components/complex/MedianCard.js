@@ -37,7 +37,7 @@ const MedianCard = ({ label, price, dealType, areaM2, children }) => {
         )}
       </View>
       {hasTransactions && transactionCount < MIN_RELIABLE_TRANSACTION_COUNT && (
-        <Notice isWarning text="거래가 3건 미만입니다. 중위가는 참고만 하세요." />
+        <Notice isWarning text="거래가 3건 미만이니 참고만 하세요." />
       )}
       {children}
     </Card>

@@ -14,10 +14,14 @@ const PriceChart = ({ transactions, refMonth, priceRange }) => {
   const [width, setWidth] = useState(null);
   const [selectedTransaction, setSelectedTransaction] = useState(null);
   const layout = useMemo(
-    () => (width ? computeChartLayout({ transactions, refMonth, priceRange, width }) : null),
+    () =>
+      width && transactions.length > 0
+        ? computeChartLayout({ transactions, refMonth, priceRange, width })
+        : null,
     [priceRange, refMonth, transactions, width],
   );
   const selectedPoint = layout?.points.find((point) => point.transaction === selectedTransaction);
+  if (transactions.length === 0) return null;
 
   return (
     <View style={styles.container}>
@@ -27,7 +31,7 @@ const PriceChart = ({ transactions, refMonth, priceRange }) => {
         aria-label={describeChart(transactions)}
         style={styles.chart}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => layout !== null}
+        onStartShouldSetResponder={() => true}
         onResponderRelease={({ nativeEvent }) =>
           setSelectedTransaction(findPressedPoint(layout.points, nativeEvent)?.transaction)
         }

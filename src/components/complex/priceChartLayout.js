@@ -7,7 +7,7 @@ import { isPriceRangeBounded } from '../../domain/budget';
 
 export const CHART_HEIGHT = 168;
 
-const MARGIN = { top: 10, right: 14, bottom: 24, left: 52 };
+const MARGIN = { top: 10, right: 14, bottom: 24, left: 56 };
 const PRICE_PADDING_RATIO = 0.04;
 const MIN_MONTH_TICK_SPACING = 64;
 const MAX_PRESS_DISTANCE = 32;

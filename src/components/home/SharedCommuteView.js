@@ -19,11 +19,7 @@ const SharedCommuteView = ({ budgetSheet }) => {
         nextPageLabel="더 먼 동네 보기"
         footnote={`거리는 동의 중심에서 잰 직선거리입니다. ${describePriceBasis(metaByDataset)}`}
         renderItem={({ item }) => <SharedCommuteCard {...item} />}
-        ListHeaderComponent={
-          <Footnote>
-            예산에 맞는 단지가 있는 동을, 더 먼 직장까지의 거리가 짧은 순으로 보여 드립니다.
-          </Footnote>
-        }
+        ListHeaderComponent={<Footnote>두 직장 중 먼 쪽까지의 거리가 짧은 순서입니다.</Footnote>}
         ListEmptyComponent={
           page.isPageLoading ? (
             <SkeletonCards />

@@ -6,7 +6,7 @@ import Card from '../common/Card';
 import SegmentedControl from '../common/SegmentedControl';
 import ThemedText from '../common/ThemedText';
 import DataBanners from '../data/DataBanners';
-import InlineRetry from '../data/InlineRetry';
+import RetryCard from '../data/RetryCard';
 
 const LAYER_OPTIONS = [
   { value: 'density', label: '직장 밀집도' },
@@ -43,11 +43,7 @@ const MapControls = ({ layerName, status, hasBaseMap, onLayerChange }) => (
         </ThemedText>
       </Card>
     )}
-    {status === 'failed' && (
-      <Card style={styles.retry}>
-        <InlineRetry message="지도 데이터를 불러오지 못했습니다" />
-      </Card>
-    )}
+    {status === 'failed' && <RetryCard message="지도 데이터를 불러오지 못했습니다" />}
   </View>
 );
 
@@ -69,7 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.cardGap,
     paddingVertical: space.tiny,
   },
-  retry: { paddingVertical: 0 },
 });
 
 export default MapControls;

@@ -14,13 +14,12 @@ const MapSheet = ({ actions, onHeightChange, onClose, children }) => {
   return (
     <BottomSheet {...SHEET_APPEARANCE} enablePanDownToClose onClose={onClose}>
       <BottomSheetView
-        testID="map-sheet"
         style={styles.sheet}
         onLayout={({ nativeEvent }) =>
           onHeightChange(nativeEvent.layout.height + SHEET_HANDLE_HEIGHT)
         }
       >
-        <View style={styles.body}>
+        <View testID="map-sheet" style={styles.body}>
           <View style={styles.content}>{children}</View>
           <IconButton icon="close" label="닫기" color="secondary" onPress={onClose} />
         </View>

@@ -2,10 +2,10 @@ import uniq from 'lodash/uniq';
 
 import { createFeatureCollection } from '../../domain/geoJson';
 import { palette } from '../../theme';
-import { OVERLAY_LAYERS } from './overlayLayers';
+import { OPAQUE_LAYERS, TRANSLUCENT_LAYERS } from './overlayLayers';
 
 const NO_FEATURES = createFeatureCollection([]);
-const SOURCE_IDS = uniq(OVERLAY_LAYERS.map((layer) => layer.source));
+const SOURCE_IDS = uniq(OPAQUE_LAYERS.map((layer) => layer.source));
 const OPTIONS_BY_SOURCE = { complexes: { cluster: true, clusterRadius: 46, clusterMaxZoom: 14 } };
 
 /** Replaces the base map when there is no token, no network or no style. */
@@ -21,7 +21,7 @@ export const GREY_STYLE = {
  * Every source and layer is always present, and a source without features draws nothing.
  * A native layer that is added later would be drawn above all the others.
  */
-export function buildOverlay(featuresBySource) {
+export function buildOverlay(featuresBySource, hasBaseMap) {
   const createSource = (sourceId) => ({
     type: 'geojson',
     data: featuresBySource[sourceId] ?? NO_FEATURES,
@@ -30,7 +30,7 @@ export function buildOverlay(featuresBySource) {
 
   return {
     sources: Object.fromEntries(SOURCE_IDS.map((sourceId) => [sourceId, createSource(sourceId)])),
-    layers: OVERLAY_LAYERS,
+    layers: hasBaseMap ? TRANSLUCENT_LAYERS : OPAQUE_LAYERS,
   };
 }
 

@@ -31,7 +31,7 @@ const HIGHLIGHTED_POINT_PAINT = {
 };
 
 /** Style-spec layers from bottom to top. The layers of one source must be adjacent. */
-export const OVERLAY_LAYERS = [
+const createOverlayLayers = (densityOpacity) => [
   {
     id: 'district-fill',
     source: 'districts',
@@ -44,7 +44,7 @@ export const OVERLAY_LAYERS = [
     type: 'fill',
     paint: {
       'fill-color': DENSITY_COLOR,
-      'fill-opacity': ['interpolate', ['linear'], ['zoom'], 9, 0.85, 13, 0.6],
+      'fill-opacity': densityOpacity,
     },
   },
   {
@@ -145,3 +145,7 @@ export const OVERLAY_LAYERS = [
     paint: HIGHLIGHTED_POINT_PAINT,
   },
 ];
+
+/** The choropleth lets the base map's roads and labels show through. */
+export const TRANSLUCENT_LAYERS = createOverlayLayers(0.65);
+export const OPAQUE_LAYERS = createOverlayLayers(1);

@@ -23,7 +23,7 @@ const ComplexListControls = ({ matchCount, sortOrder, onSortOrderChange, onEditB
 
   return (
     <View>
-      <Row isSpread wraps>
+      <Row isSpread>
         <ThemedText role="heading" variant="heading">
           {matchCount === null ? '예산 내 단지' : `예산 내 단지 ${formatComplexCount(matchCount)}`}
         </ThemedText>
@@ -33,7 +33,7 @@ const ComplexListControls = ({ matchCount, sortOrder, onSortOrderChange, onEditB
           onPress={onEditBudget}
         >
           <Icon name="options-outline" size={16} />
-          <ThemedText variant="detail" weight="semibold" color="primary">
+          <ThemedText variant="caption" weight="semibold" color="primary" style={styles.budgetText}>
             {priceText}
           </ThemedText>
         </Touchable>
@@ -59,9 +59,11 @@ const styles = StyleSheet.create({
   budgetButton: {
     alignItems: 'center',
     flexDirection: 'row',
+    flexShrink: 1,
     gap: space.tiny,
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.button,
   },
+  budgetText: { flexShrink: 1 },
   filters: { marginBottom: space.cardGap, marginTop: -space.small },
 });
 

@@ -8,7 +8,7 @@ import { formatDate, formatShare } from '../../i18n/format';
 import Card from '../common/Card';
 import Skeleton from '../common/Skeleton';
 import ThemedText from '../common/ThemedText';
-import InlineRetry from '../data/InlineRetry';
+import RetryCard from '../data/RetryCard';
 import DemographicBars from './DemographicBars';
 
 const DemographicsCard = ({ statRegion }) => {
@@ -16,11 +16,7 @@ const DemographicsCard = ({ statRegion }) => {
   const { status, rows, refMonth } = useResidenceStats();
 
   if (status === 'failed') {
-    return (
-      <Card>
-        <InlineRetry message="거주 통계를 불러오지 못했습니다" />
-      </Card>
-    );
+    return <RetryCard message="거주 통계를 불러오지 못했습니다" />;
   }
   if (status === 'loading') {
     return (

@@ -1,5 +1,4 @@
 import ActionButton from '../../components/common/ActionButton';
-import Card from '../../components/common/Card';
 import Footnote from '../../components/common/Footnote';
 import HeroHeader from '../../components/common/HeroHeader';
 import IconButton from '../../components/common/IconButton';
@@ -10,7 +9,7 @@ import ComparisonColumnHeaders from '../../components/compare/ComparisonColumnHe
 import ComparisonTable from '../../components/compare/ComparisonTable';
 import SaveComparisonDialog from '../../components/compare/SaveComparisonDialog';
 import SavedComparisonsRow from '../../components/compare/SavedComparisonsRow';
-import InlineRetry from '../../components/data/InlineRetry';
+import RetryCard from '../../components/data/RetryCard';
 import { useReferenceData, useRegionIndex } from '../../context/ReferenceDataContext';
 import { useRecord } from '../../context/UserRecordsContext';
 import { useComparisonColumns } from '../../hooks/useComparisonColumns';
@@ -63,11 +62,7 @@ const CompareScreen = ({ navigation }) => {
   return (
     <Screen header={header}>
       <PageScrollView>
-        {hasColumns && status === 'failed' && (
-          <Card>
-            <InlineRetry />
-          </Card>
-        )}
+        {hasColumns && status === 'failed' && <RetryCard />}
         {hasColumns ? (
           <>
             <ComparisonTable columns={columns} rows={rows} />

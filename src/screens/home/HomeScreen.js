@@ -7,8 +7,10 @@ import Screen from '../../components/common/Screen';
 import SegmentedControl from '../../components/common/SegmentedControl';
 import RankingView from '../../components/home/RankingView';
 import SharedCommuteView from '../../components/home/SharedCommuteView';
+import { omitCityName } from '../../domain/regions';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useWorkplaces } from '../../hooks/useWorkplaces';
+import { joinWords } from '../../utils/lineBreaks';
 
 const VIEW_OPTIONS = [
   { value: 'ranking', label: '많이 사는 동네' },
@@ -29,7 +31,7 @@ const HomeScreen = ({ navigation }) => {
       }
     : {
         overline: `내 직장 · ${workplace.path}`,
-        title: `${workplace.statRegion.nameKo} 직장인이 많이 사는 곳`,
+        title: `${omitCityName(workplace.statRegion.nameKo)} 직장인이 ${joinWords('많이 사는 곳')}`,
       };
   const editButton = (
     <IconButton

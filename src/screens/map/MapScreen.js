@@ -35,6 +35,7 @@ const MapScreen = () => {
   const layer = useMapLayer(layerName, isZoomedIn);
   const selection = useMapSelection(layer.featuresBySource);
   const { regionCode, complexId } = selection;
+  const featuresBySource = { ...layer.featuresBySource, ...selection.featuresBySource };
 
   // Keeps the fitted bounds clear of the layer selector and the bottom panel.
   const padding = useMemo(
@@ -48,7 +49,7 @@ const MapScreen = () => {
     <View style={styles.screen}>
       <FocusedStatusBar style="dark" />
       <MapRenderer
-        overlay={buildOverlay({ ...layer.featuresBySource, ...selection.featuresBySource })}
+        overlay={buildOverlay(featuresBySource, hasBaseMap)}
         markers={(layer.flows ?? []).map(toMarker)}
         bounds={layer.bounds ?? INITIAL_BOUNDS}
         padding={padding}

@@ -1,11 +1,10 @@
-import Card from '../../components/common/Card';
 import Footnote from '../../components/common/Footnote';
 import PageScrollView from '../../components/common/PageScrollView';
 import Screen from '../../components/common/Screen';
 import SkeletonCards from '../../components/common/SkeletonCards';
 import StackHeader from '../../components/common/StackHeader';
 import DataSourceCard from '../../components/data/DataSourceCard';
-import InlineRetry from '../../components/data/InlineRetry';
+import RetryCard from '../../components/data/RetryCard';
 import { useMeta } from '../../hooks/useMeta';
 import { DATA_SOURCE_TOPICS } from '../../i18n/dataSourceTopics';
 
@@ -15,11 +14,7 @@ const DataSourcesScreen = () => {
   return (
     <Screen header={<StackHeader title="데이터 출처와 기준월" />}>
       <PageScrollView>
-        {status === 'failed' && (
-          <Card>
-            <InlineRetry message="출처와 기준월을 불러오지 못했습니다" />
-          </Card>
-        )}
+        {status === 'failed' && <RetryCard message="출처와 기준월을 불러오지 못했습니다" />}
         {status === 'loading' ? (
           <SkeletonCards />
         ) : (

@@ -1,0 +1,19 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { launchAtHome, waitUntilLoaded } from '../support/app';
+import { getMapFeatures, openMapLayer } from '../support/map';
+import { getComplex } from '../support/records';
+
+test('10. at 2,000 m the layer has the complexes at 2,001 m and 5,200 m, not the one at 2,000 m', async () => {
+  await launchAtHome();
+  await openMapLayer('역에서 먼 단지');
+
+  fireEvent(screen.getByLabelText('역에서 먼 단지 기준'), 'slidingComplete', 2000);
+  await waitUntilLoaded();
+
+  expect(getMapFeatures('complexes').map(({ properties }) => properties.complexId)).toEqual([
+    getComplex('다온빌').id,
+    getComplex('산마루빌').id,
+  ]);
+  expect(screen.getByText('역까지 직선 2.0 km 넘는 단지 2곳')).toBeVisible();
+});

@@ -3,7 +3,6 @@ import sum from 'lodash/sum';
 
 import {
   createServices,
-  expectRows,
   launchApp,
   launchAtHome,
   navigateByText,

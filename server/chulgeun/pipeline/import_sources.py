@@ -36,7 +36,7 @@ def import_sources(
     sources = SourceDirectory(source_directory, console)
     with _open_session(engine) as session:
         publication.acquire_import_lock(session)
-        published_meta = publication.load_published_meta(session)
+        published_counts = publication.load_row_counts(session)
 
         data = build_reference_data(sources)
         with show_stage(console, "Building datasets"), ThreadPoolExecutor() as executor:
@@ -47,13 +47,13 @@ def import_sources(
             datasets = future.result()
         print_summary(console, sources.reports)
         if not allow_row_count_decrease:
-            publication.check_row_counts(datasets, published_meta)
+            publication.check_row_counts(datasets, data.transactions.height, published_counts)
         if dry_run:
             console.print("Dry run: nothing was published.")
             return
 
         with show_stage(console, "Publishing"):
-            publication.replace_datasets(session, datasets, published_meta)
+            publication.replace_datasets(session, datasets)
             session.commit()
     console.print(
         f"Published {len(datasets)} datasets, with transactions up to "

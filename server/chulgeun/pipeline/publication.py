@@ -4,6 +4,7 @@ from sqlmodel import Session, delete, func, select
 
 from chulgeun.core.errors import ChulgeunError
 from chulgeun.models.publication import DatasetMeta, DatasetPartition
+from chulgeun.models.reference import Transaction
 from chulgeun.pipeline.response_bodies import PreparedDataset
 
 # An arbitrary number that identifies the importer's advisory lock within the database.
@@ -17,20 +18,22 @@ def acquire_import_lock(session: Session) -> None:
         raise ChulgeunError("Another import is running on this database. Wait until it finishes.")
 
 
-def load_published_meta(session: Session) -> dict[str, DatasetMeta]:
-    published_meta = {meta.dataset: meta for meta in session.exec(select(DatasetMeta))}
-    # Detached instances keep their values when their rows are replaced.
-    session.expunge_all()
-    return published_meta
+def load_row_counts(session: Session) -> dict[str, int]:
+    """Return the published number of transactions, and of rows of each dataset."""
+    transaction_count = session.exec(select(func.count()).select_from(Transaction)).one()
+    dataset_counts = session.exec(select(DatasetMeta.dataset, DatasetMeta.row_count)).all()
+    return {"transactions": transaction_count, **dict(dataset_counts)}
 
 
 def check_row_counts(
-    datasets: list[PreparedDataset], published_meta: dict[str, DatasetMeta]
+    datasets: list[PreparedDataset], transaction_count: int, published_counts: dict[str, int]
 ) -> None:
+    # A missing download can remove most transactions and leave most complexes.
+    row_counts = {"transactions": transaction_count}
+    row_counts |= {dataset.meta.dataset: dataset.meta.row_count for dataset in datasets}
     decreases = []
-    for dataset in datasets:
-        name, row_count = dataset.meta.dataset, dataset.meta.row_count
-        published_count = published_meta[name].row_count if name in published_meta else 0
+    for name, row_count in row_counts.items():
+        published_count = published_counts.get(name, 0)
         if (published_count - row_count) * 100 > published_count * MAX_ROW_COUNT_DECREASE_PERCENT:
             decreases.append(f"{name} from {published_count:,} to {row_count:,}")
     if decreases:
@@ -41,15 +44,13 @@ def check_row_counts(
         )
 
 
-def replace_datasets(
-    session: Session, datasets: list[PreparedDataset], published_meta: dict[str, DatasetMeta]
-) -> None:
+def replace_datasets(session: Session, datasets: list[PreparedDataset]) -> None:
+    """A dataset whose version is unchanged keeps its `fetched_at`."""
+    fetch_times = dict(session.exec(select(DatasetMeta.version, DatasetMeta.fetched_at)).all())
     # Unlike TRUNCATE, DELETE lets requests read the previous rows until the commit.
     session.exec(delete(DatasetPartition))
     session.exec(delete(DatasetMeta))
     for dataset in datasets:
-        previous_meta = published_meta.get(dataset.meta.dataset)
-        if previous_meta and previous_meta.version == dataset.meta.version:
-            dataset.meta.fetched_at = previous_meta.fetched_at
+        dataset.meta.fetched_at = fetch_times.get(dataset.meta.version, dataset.meta.fetched_at)
         session.add(dataset.meta)
         session.add_all(dataset.partitions)

@@ -36,7 +36,7 @@ from chulgeun.sources.workplaces import read_workplaces
 
 @dataclass(frozen=True)
 class ReferenceData:
-    """Each frame has the columns of its table in `chulgeun.models.reference`, in a stable order."""
+    """The rows of each frame are sorted, so that the same sources give the same bytes."""
 
     regions: pl.DataFrame
     residence_stats: pl.DataFrame

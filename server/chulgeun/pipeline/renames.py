@@ -14,6 +14,7 @@ def apply_renames(rows: pl.DataFrame) -> pl.DataFrame:
     newest_names: dict[tuple[str, ...], dict[str, str]] = defaultdict(dict)
     for *parcel_key, old_name, new_name in _find_renames(rows).iter_rows():
         names = newest_names[tuple(parcel_key)]
+        # Every earlier name of either side follows, also when a rename is reverted.
         replaced_names = {names.setdefault(name, name) for name in (old_name, new_name)}
         names |= {name: new_name for name in names if names[name] in replaced_names}
 

@@ -12,7 +12,9 @@ from chulgeun.pipeline.datasets import DatasetContent
 from chulgeun.sources.catalogue import SAMPLE_CREDIT, SOURCE_CREDITS
 
 HASH_LENGTH = 16
-GZIP_LEVEL = 6
+DEFAULT_GZIP_LEVEL = 6
+# Home downloads ten of these partitions at once, so they justify the slowest level.
+GZIP_LEVELS = {"purchase-complexes": 9, "jeonse-complexes": 9}
 
 
 @dataclass(frozen=True)
@@ -36,7 +38,7 @@ def prepare_dataset(
 
     def create_partition(key: str) -> DatasetPartition:
         body = b'%s,"rows":%s}' % (envelope_json.removesuffix(b"}"), content.partitions[key])
-        gzip_body = gzip.compress(body, GZIP_LEVEL, mtime=0)
+        gzip_body = gzip.compress(body, GZIP_LEVELS.get(content.name, DEFAULT_GZIP_LEVEL), mtime=0)
         etag = hashlib.sha256(gzip_body).hexdigest()[:HASH_LENGTH]
         return DatasetPartition(
             dataset=content.name, partition_key=key, etag=etag, gzip_body=gzip_body

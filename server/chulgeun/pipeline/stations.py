@@ -11,7 +11,7 @@ MAX_TRANSFER_DISTANCE_M = 500
 
 def merge_stations(rows: pl.DataFrame) -> pl.DataFrame:
     """Return `id`, `name`, `line_names`, `dong_code`, `lat` and `lng` of each station."""
-    rows = rows.sort("name", "line_name", "lat", "lng")
+    rows = rows.unique().sort("name", "line_name", "lat", "lng")
     coordinates = get_coordinates(rows)
     names = rows["name"].to_numpy()
     is_near = compute_distances_m(coordinates[:, None], coordinates) <= MAX_TRANSFER_DISTANCE_M
@@ -21,7 +21,7 @@ def merge_stations(rows: pl.DataFrame) -> pl.DataFrame:
         .group_by("station_index", maintain_order=True)
         .agg(
             pl.col("name", "dong_code").first(),
-            pl.col("lat", "lng").unique(maintain_order=True).mean().round(6),
+            pl.col("lat", "lng").mean().round(6),
             line_names=pl.col("line_name").unique(maintain_order=True),
         )
     )

@@ -2,18 +2,12 @@
 
 import csv
 import io
-import warnings
-import zipfile
 from collections.abc import Sequence
-from contextlib import closing
 from dataclasses import dataclass, field
-from datetime import datetime
 from itertools import islice
 from pathlib import Path
-from xml.etree.ElementTree import ParseError
 
 import charset_normalizer
-import openpyxl
 import polars as pl
 
 from chulgeun.sources.files import (
@@ -30,6 +24,7 @@ from chulgeun.sources.headers import (
     find_missing_columns,
     get_column_indexes,
 )
+from chulgeun.sources.workbooks import read_sheets
 
 TABLE_SUFFIXES = {".csv", ".tsv", ".txt", ".xlsx"}
 ENCODINGS = ["utf_8", "cp949", "utf_16"]
@@ -132,7 +127,7 @@ def _describe_quoting_error(file: SourceFile, text: str) -> str:
 
 
 def _read_workbook(file: SourceFile, columns: Sequence[Column]) -> Table:
-    sheets = _read_sheets(file)
+    sheets = read_sheets(file)
     headers = {
         name: find_header(rows[:HEADER_SEARCH_ROW_COUNT], columns) for name, rows in sheets.items()
     }
@@ -154,35 +149,6 @@ def _read_workbook(file: SourceFile, columns: Sequence[Column]) -> Table:
         ]
     )
     return _create_table(file, columns, header, sheets[sheet_name], rows, sheet_name)
-
-
-def _read_sheets(file: SourceFile) -> dict[str, list[list[str]]]:
-    sheets = {}
-    try:
-        with (
-            # openpyxl warns that the published workbooks have no default style.
-            warnings.catch_warnings(action="ignore", category=UserWarning),
-            closing(openpyxl.load_workbook(file.path, read_only=True, data_only=True)) as workbook,
-        ):
-            for sheet in workbook.worksheets:
-                # Transaction downloads declare the dimension A1, which would hide all other cells.
-                sheet.reset_dimensions()
-                sheets[sheet.title] = [[_format_cell(cell) for cell in row] for row in sheet.values]
-    except (zipfile.BadZipFile, KeyError, ParseError) as error:
-        raise SourceError(
-            f"{file.label}: the file is truncated, or is not an XLSX workbook ({error})."
-        ) from error
-    return sheets
-
-
-def _format_cell(value: object) -> str:
-    if value is None:
-        return ""
-    if isinstance(value, datetime):
-        return value.date().isoformat()
-    if isinstance(value, float):
-        return str(value).removesuffix(".0")
-    return str(value)
 
 
 def _create_table(

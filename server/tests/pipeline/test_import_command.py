@@ -89,6 +89,15 @@ def test_decrease_of_more_than_30_percent_fails(
     assert load_published_data(engine) == ten_published_complexes
 
 
+def test_decrease_of_transactions_alone_fails(run_command, sales_path):
+    write_download(sales_path, [SALE] * 9)
+    run_command()
+    write_download(sales_path, [SALE])
+    result = run_command()
+    assert result.exit_code == 1
+    assert "transactions from 10 to 2" in result.output
+
+
 @pytest.mark.usefixtures("ten_published_complexes")
 def test_failed_guard_leaves_the_reference_tables_unchanged(run_command, sales_path, engine):
     write_download(sales_path, create_complex_sales(6))

@@ -2,18 +2,18 @@ import min from 'lodash/min';
 import sumBy from 'lodash/sumBy';
 
 import { getPriceRange, MAX_PRICE_MANWON, replaceMaxPrice } from './budget';
-import { computeComplexPrices, computeSizePrices, getMedianFilter } from './complexPrices';
-
-function isWithinSubwayDistance({ nearestSubway }, maxSubwayDistanceM) {
-  if (maxSubwayDistanceM === null) return true;
-  return nearestSubway !== null && nearestSubway.distanceM <= maxSubwayDistanceM;
-}
+import { computeComplexPrices, getMedianFilter } from './complexPrices';
 
 function getCandidatePrices(complexes, budget) {
-  const medianFilter = getMedianFilter(budget);
-  const { complexPrices } = computeComplexPrices(complexes, medianFilter);
-  const sizePrices = budget.matchesAnySize ? computeSizePrices(complexPrices, medianFilter) : [];
-  return { complexPrices, sizePrices };
+  const { maxSubwayDistanceM } = budget;
+  const { complexPrices, getSizePrices } = computeComplexPrices(complexes, getMedianFilter(budget));
+  const isNearStation = ({ complex: { nearestSubway } }) =>
+    nearestSubway !== null && nearestSubway.distanceM <= maxSubwayDistanceM;
+
+  return {
+    prices: maxSubwayDistanceM === null ? complexPrices : complexPrices.filter(isNearStation),
+    getSizePrices,
+  };
 }
 
 /**
@@ -24,31 +24,41 @@ function getCandidatePrices(complexes, budget) {
  * @returns {import('./complexPrices').ComplexPrice[]}
  */
 export function filterComplexesByBudget(complexes, budget) {
-  const { complexPrices, sizePrices } = getCandidatePrices(complexes, budget);
+  const { prices, getSizePrices } = getCandidatePrices(complexes, budget);
   const { minPriceManwon, maxPriceManwon } = getPriceRange(budget);
   const isInPriceRange = ({ medianPriceManwon }) =>
     medianPriceManwon >= minPriceManwon && medianPriceManwon <= maxPriceManwon;
+  if (!budget.matchesAnySize) return prices.filter(isInPriceRange);
 
-  return complexPrices
-    .map((price, index) =>
-      isInPriceRange(price) ? price : sizePrices[index]?.findLast(isInPriceRange),
-    )
-    .filter((price) => price && isWithinSubwayDistance(price.complex, budget.maxSubwayDistanceM));
+  function findFittingPrice(price) {
+    if (isInPriceRange(price)) return price;
+    // No size can fit when all of the complex's prices lie on one side of the range.
+    if (price.lowestPriceManwon > maxPriceManwon) return null;
+    if (price.highestPriceManwon < minPriceManwon) return null;
+    return getSizePrices(price.complex).findLast(isInPriceRange);
+  }
+  return prices.map(findFittingPrice).filter(Boolean);
 }
 
-/** Returns the lowest higher maximum that adds a match in any list, with the match count. */
+function listCandidateMedians(complexes, budget) {
+  const { prices, getSizePrices } = getCandidatePrices(complexes, budget);
+  const sizePrices = budget.matchesAnySize
+    ? prices.flatMap(({ complex }) => getSizePrices(complex))
+    : [];
+  return [...prices, ...sizePrices].map((price) => price.medianPriceManwon);
+}
+
+/** For lists without a match: the lowest higher maximum that gives one, with the match count. */
 export function findSmallestBudgetRaise(complexLists, budget) {
   const currentMaxPriceManwon = getPriceRange(budget).maxPriceManwon;
-  const maxPriceManwon = min(
+  const nextMedian = min(
     complexLists
-      .map((complexes) => getCandidatePrices(complexes, budget))
-      .flatMap(({ complexPrices, sizePrices }) => [...complexPrices, ...sizePrices.flat()])
-      .filter((price) => isWithinSubwayDistance(price.complex, budget.maxSubwayDistanceM))
-      .map((price) => Math.ceil(price.medianPriceManwon))
-      .filter((price) => price > currentMaxPriceManwon && price <= MAX_PRICE_MANWON),
+      .flatMap((complexes) => listCandidateMedians(complexes, budget))
+      .filter((median) => median > currentMaxPriceManwon && median <= MAX_PRICE_MANWON),
   );
-  if (maxPriceManwon === undefined) return null;
+  if (nextMedian === undefined) return null;
 
+  const maxPriceManwon = Math.ceil(nextMedian);
   const raisedBudget = replaceMaxPrice(budget, maxPriceManwon);
   const matchCount = sumBy(
     complexLists,

@@ -1,5 +1,8 @@
+import memoize from 'lodash/memoize';
+import sumBy from 'lodash/sumBy';
+
 import { memoizeByObject } from '../utils/memoize';
-import { computeMedian, computeMedianInPlace } from './statistics';
+import { computeMedian, getSortedMedian } from './statistics';
 import { createTransactionPredicate, getSizeM2, getSizeRange } from './transactionFilter';
 
 /**
@@ -8,6 +11,8 @@ import { createTransactionPredicate, getSizeM2, getSizeRange } from './transacti
  * @property {number | null} sizeM2 The size that the median covers; null for every size.
  * @property {number} medianPriceManwon
  * @property {number} transactionCount
+ * @property {number} [lowestPriceManwon] Present when `sizeM2` is null.
+ * @property {number} [highestPriceManwon] Present when `sizeM2` is null.
  */
 
 export const summarizePrices = (transactions) => ({
@@ -28,6 +33,10 @@ export function summarizePricesBySize(transactions) {
     .sort((left, right) => left.sizeM2 - right.sizeM2);
 }
 
+const countTransactions = memoizeByObject((complexes) =>
+  sumBy(complexes, (complex) => complex.transactions.length),
+);
+
 /** The parts of a budget that medians depend on. Editing any other part reuses the medians. */
 export const getMedianFilter = ({ types, minAreaM2, maxAreaM2, excludesRenewals }) => ({
   types,
@@ -37,53 +46,49 @@ export const getMedianFilter = ({ types, minAreaM2, maxAreaM2, excludesRenewals 
 });
 
 /**
- * Computes the median of each complex that has a matching transaction, and the pooled median.
+ * Computes a ComplexPrice for each complex that has a matching transaction, and the pooled median.
+ * `getSizePrices(complex)` computes one ComplexPrice per size on first use.
  * All prices share one typed array, because its native sort needs no comparator.
- *
- * @returns {{complexPrices: ComplexPrice[], medianPriceManwon: ?number, transactionCount: number}}
  */
 export const computeComplexPrices = memoizeByObject((complexes, medianFilter) => {
   const matchesFilter = createTransactionPredicate(medianFilter);
-  const candidates = complexes.filter((complex) => medianFilter.types.includes(complex.type));
-  const capacity = candidates.reduce((count, complex) => count + complex.transactions.length, 0);
-  const prices = new Uint32Array(capacity);
+  const prices = new Uint32Array(countTransactions(complexes));
   const complexPrices = [];
-  let priceCount = 0;
+  let endIndex = 0;
 
-  candidates.forEach((complex) => {
+  for (const complex of complexes) {
+    if (!medianFilter.types.includes(complex.type)) continue;
     const { transactions } = complex;
-    const startIndex = priceCount;
+    const startIndex = endIndex;
     for (let index = 0; index < transactions.length; index++) {
       const transaction = transactions[index];
-      if (matchesFilter(transaction)) prices[priceCount++] = transaction.priceManwon;
+      if (matchesFilter(transaction)) prices[endIndex++] = transaction.priceManwon;
     }
-    const transactionCount = priceCount - startIndex;
-    if (transactionCount === 0) return;
+    const transactionCount = endIndex - startIndex;
+    if (transactionCount === 0) continue;
 
-    const medianPriceManwon = computeMedianInPlace(prices.subarray(startIndex, priceCount));
-    complexPrices.push({ complex, sizeM2: null, medianPriceManwon, transactionCount });
-  });
+    if (transactionCount > 1) prices.subarray(startIndex, endIndex).sort();
+    complexPrices.push({
+      complex,
+      sizeM2: null,
+      medianPriceManwon: getSortedMedian(prices, startIndex, endIndex),
+      transactionCount,
+      lowestPriceManwon: prices[startIndex],
+      highestPriceManwon: prices[endIndex - 1],
+    });
+  }
 
   return {
     complexPrices,
-    medianPriceManwon: computeMedianInPlace(prices.subarray(0, priceCount)),
-    transactionCount: priceCount,
+    medianPriceManwon: getSortedMedian(prices.subarray(0, endIndex).sort(), 0, endIndex),
+    transactionCount: endIndex,
+    getSizePrices: memoize((complex) =>
+      summarizePricesBySize(complex.transactions.filter(matchesFilter)).map((sizeSummary) => ({
+        complex,
+        ...sizeSummary,
+      })),
+    ),
   };
-});
-
-/**
- * For each entry of `complexPrices`, the medians of its sizes.
- *
- * @returns {ComplexPrice[][]}
- */
-export const computeSizePrices = memoizeByObject((complexPrices, medianFilter) => {
-  const matchesFilter = createTransactionPredicate(medianFilter);
-  return complexPrices.map(({ complex }) =>
-    summarizePricesBySize(complex.transactions.filter(matchesFilter)).map((sizeSummary) => ({
-      complex,
-      ...sizeSummary,
-    })),
-  );
 });
 
 /** Returns the newest of the transactions behind the median. The API orders them newest first. */

@@ -1,30 +1,65 @@
-import { disassemble } from 'es-hangul';
-import memoize from 'lodash/memoize';
+import {
+  canBeChoseong,
+  combineCharacter,
+  disassemble,
+  hasBatchim,
+  removeLastCharacter,
+} from 'es-hangul';
+import escapeRegExp from 'lodash/escapeRegExp';
+import range from 'lodash/range';
 
-const CONSONANTS_ONLY = /^[ㄱ-ㅎ]+$/;
-const HANGUL_CHARACTER = /[ㄱ-ㅣ가-힣]/g;
+const OPTIONAL_SPACES = '\\s*';
+// In Unicode order, a syllable's completions follow it: at most 4 vowels with 28 finals each.
+const MAX_COMPLETION_COUNT = 4 * 28;
 
-const disassembleCharacter = memoize((character) => disassemble(character));
+const isSyllable = (character) => /[가-힣]/.test(character);
 
-const normalizeText = (text) => text.normalize('NFC').toLowerCase().replace(/\s/g, '');
+/** A consonant also matches each syllable that starts with it: ㄱ matches 가 to 깋. */
+function toCharacterPattern(character) {
+  if (!canBeChoseong(character)) return escapeRegExp(character);
+  const firstSyllable = combineCharacter(character, 'ㅏ');
+  const lastSyllable = combineCharacter(character, 'ㅣ', 'ㅎ');
+  return `[${character}${firstSyllable}-${lastSyllable}]`;
+}
 
-/** 강남 → ㄱㅏㅇㄴㅏㅁ. Every state of a keyboard's composition is a prefix of this form. */
-const toJamo = (text) => normalizeText(text).replace(HANGUL_CHARACTER, disassembleCharacter);
+/** The syllable that is being composed can gain jamo (나 → 남) or lose its final (섳 → 서초). */
+function toComposingPattern(syllable) {
+  const jamo = disassemble(syllable);
+  const lastCompletion = range(MAX_COMPLETION_COUNT)
+    .map((offset) => String.fromCharCode(syllable.charCodeAt(0) + offset))
+    .findLast((candidate) => disassemble(candidate).startsWith(jamo));
+  const completions = `[${syllable}-${lastCompletion}]`;
+  if (!hasBatchim(syllable)) return completions;
 
-/** 강남 → ㄱㄴ */
-const toInitials = (text) =>
-  normalizeText(text).replace(HANGUL_CHARACTER, (character) => disassembleCharacter(character)[0]);
+  const nextSyllables = toCharacterPattern(jamo.slice(-1));
+  return `(?:${completions}|${removeLastCharacter(syllable)}${OPTIONAL_SPACES}${nextSyllables})`;
+}
 
-export const createSearchKey = (text) => ({ jamo: toJamo(text), initials: toInitials(text) });
+/** Compiles what a user is typing to matchers that ignore spaces and letter case. */
+export function parseQuery(queryText) {
+  // A keyboard joins two consonants into a compound final, such as ㄳ; they are two initials.
+  const characters = [
+    ...queryText
+      .normalize('NFC')
+      .replace(/\s/g, '')
+      .replace(/[ㄱ-ㅎ]/g, (consonant) => disassemble(consonant)),
+  ];
+  const pattern = characters
+    .map((character, index) =>
+      index === characters.length - 1 && isSyllable(character)
+        ? toComposingPattern(character)
+        : toCharacterPattern(character),
+    )
+    .join(OPTIONAL_SPACES);
 
-/** A query of consonants only is compared with initial consonants, any other with every jamo. */
-export function parseQuery(text) {
-  const jamo = toJamo(text);
-  const form = CONSONANTS_ONLY.test(jamo) ? 'initials' : 'jamo';
+  const createMatcher = (source) => {
+    const expression = new RegExp(source, 'i');
+    return (text) => expression.test(text);
+  };
   return {
-    isEmpty: jamo === '',
-    equals: (searchKey) => searchKey[form] === jamo,
-    isPrefixOf: (searchKey) => searchKey[form].startsWith(jamo),
-    isPartOf: (searchKey) => searchKey[form].includes(jamo),
+    isEmpty: pattern === '',
+    equals: createMatcher(`^${pattern}$`),
+    isPrefixOf: createMatcher(`^${pattern}`),
+    isPartOf: createMatcher(pattern),
   };
 }

@@ -1,9 +1,11 @@
 import sortBy from 'lodash/sortBy';
 
-import { createSearchKey, parseQuery } from './hangulSearch';
+import { parseQuery } from './hangulSearch';
 import { isDong, isStatRegion, omitCityName } from './regions';
 
 const MAX_RESULT_COUNT = 50;
+// An interchange that has a different name on another of its lines.
+const OTHER_STATION_NAMES = { 총신대입구: ['이수'] };
 const SIDO_SUFFIX = /(서울|인천)\s*(?:특별시|광역시|시(?=\s|$))|(경기)도(?=\s|$)/;
 
 function createEntry({ id, region, station = null, name, parentPath }) {
@@ -13,8 +15,8 @@ function createEntry({ id, region, station = null, name, parentPath }) {
     station,
     name,
     parentPath,
-    nameKey: createSearchKey(omitCityName(name)),
-    pathKey: createSearchKey(`${parentPath} ${name}`),
+    shortName: omitCityName(name),
+    path: `${parentPath} ${name}`,
   };
 }
 
@@ -31,7 +33,15 @@ function createStationEntries(stations, regionIndex) {
     const region = regionIndex.resolveRegion(station.dongCode);
     if (!region) return [];
     const parentPath = regionIndex.getPath(region);
-    return createEntry({ id: station.id, region, station, name: `${station.name}역`, parentPath });
+    return [station.name, ...(OTHER_STATION_NAMES[station.name] ?? [])].map((name) =>
+      createEntry({
+        id: `${station.id}/${name}`,
+        region,
+        station: { ...station, name },
+        name: `${name}역`,
+        parentPath,
+      }),
+    );
   });
 }
 
@@ -58,15 +68,15 @@ export function searchEntries(entries, queryText) {
 
   const words = shortenedText.split(/\s+/).map(parseQuery);
   const matchesByPriority = [
-    (entry) => query.equals(entry.nameKey),
-    (entry) => query.isPrefixOf(entry.nameKey),
-    (entry) => query.isPartOf(entry.nameKey),
-    (entry) => words[words.length - 1].isPartOf(entry.nameKey),
+    (entry) => query.equals(entry.shortName),
+    (entry) => query.isPrefixOf(entry.shortName),
+    (entry) => query.isPartOf(entry.shortName),
+    (entry) => words[words.length - 1].isPartOf(entry.shortName),
     (entry) => entry.station === null,
     () => true,
   ];
-  const matchingEntries = entries.filter(
-    (entry) => query.isPartOf(entry.pathKey) || words.every((word) => word.isPartOf(entry.pathKey)),
+  const matchingEntries = entries.filter((entry) =>
+    words.every((word) => word.isPartOf(entry.path)),
   );
 
   return sortBy(matchingEntries, (entry) =>

@@ -1,18 +1,16 @@
 import mean from 'lodash/mean';
 
-/** Returns the median of a typed array, or null if it is empty. Sorts `values` in place. */
-export function computeMedianInPlace(values) {
-  if (values.length === 0) return null;
-  values.sort();
-  const middleIndex = Math.floor(values.length / 2);
-  return values.length % 2 === 1
-    ? values[middleIndex]
-    : (values[middleIndex - 1] + values[middleIndex]) / 2;
+/** Returns the median of the sorted range `[startIndex, endIndex)`, or null if it is empty. */
+export function getSortedMedian(values, startIndex, endIndex) {
+  if (startIndex === endIndex) return null;
+  const middleIndex = (startIndex + endIndex - 1) / 2;
+  return (values[Math.floor(middleIndex)] + values[Math.ceil(middleIndex)]) / 2;
 }
 
 /** Skips missing values. Returns null if none remains. */
 export function computeMedian(values) {
-  return computeMedianInPlace(new Float64Array(values.filter(Number.isFinite)));
+  const sortedValues = new Float64Array(values.filter(Number.isFinite)).sort();
+  return getSortedMedian(sortedValues, 0, sortedValues.length);
 }
 
 /** Skips missing values. Returns null if none remains. */

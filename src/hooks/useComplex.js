@@ -19,6 +19,7 @@ export function useComplex(complexId) {
     complex,
     address: complex && regionIndex.getPath(regionIndex.resolveRegion(complex.dongCode)),
     refMonth: partitions[0]?.refMonth,
+    dongComplexes: complexes,
     isIdOfComplex: (storedId) =>
       findCandidateDongCodes(storedId, regionIndex).includes(complex?.dongCode) &&
       resolveComplex(storedId, complexes) === complex,

@@ -42,7 +42,12 @@ function useFarComplexLayer(isActive) {
     () => (isActive && rows ? buildFarComplexFeatures(rows, thresholdM) : null),
     [isActive, rows, thresholdM],
   );
-  return { status, featuresBySource: { complexes }, complexCount: complexes?.features.length };
+  return {
+    status,
+    featuresBySource: { complexes },
+    complexPoints: rows,
+    complexCount: complexes?.features.length,
+  };
 }
 
 function useFlowLayer(districtBoundaries) {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { toPosition } from '../../src/domain/geoJson';
 import { launchAtHome, waitUntilLoaded } from '../support/app';
 import { getMapFeatures, openMapLayer } from '../support/map';
 import { getComplex } from '../support/records';
@@ -11,9 +12,9 @@ test('10. at 2,000 m the layer has the complexes at 2,001 m and 5,200 m, not the
   fireEvent(screen.getByLabelText('역에서 먼 단지 기준'), 'slidingComplete', 2000);
   await waitUntilLoaded();
 
-  expect(getMapFeatures('complexes').map(({ properties }) => properties.complexId)).toEqual([
-    getComplex('다온빌').id,
-    getComplex('산마루빌').id,
+  expect(getMapFeatures('complexes').map(({ geometry }) => geometry.coordinates)).toEqual([
+    toPosition(getComplex('다온빌')),
+    toPosition(getComplex('산마루빌')),
   ]);
   expect(screen.getByText('역까지 직선 2.0 km 넘는 단지 2곳')).toBeVisible();
 });

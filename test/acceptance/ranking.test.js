@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import sum from 'lodash/sum';
 
-import {
-  createServices,
-  launchApp,
-  launchAtHome,
-  navigateByText,
-  pressText,
-} from '../support/app';
+import { createServices, launchApp, launchAtHome, navigateByText, pressText } from '../support/app';
 
 const getDisplayedNumbers = (pattern) =>
   screen.getAllByText(pattern).map(({ children }) => parseFloat(children[0].replace(/,/g, '')));

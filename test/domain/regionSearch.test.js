@@ -20,6 +20,8 @@ test.each([
   ['ㄱㄴㄱ', '서울 강남구'],
   [' 강 남 구 ', '서울 강남구'],
   ['강남구'.normalize('NFD'), '서울 강남구'],
+  ['ㅇㅅㄷ', '서울 강남구 역삼동'],
+  ['고', '서울 관악구'],
   ['섳', '서울 서초구'],
   ['엯', '서울 강남구 역삼동'],
   ['분당', '경기 성남시 분당구'],
@@ -34,6 +36,14 @@ test.each([
 
 test.each(['', '  ', '해운대', '.*', '('])('%p has no result', (queryText) => {
   expect(searchPaths(queryText)).toEqual([]);
+});
+
+test('총신대입구 is also found as 이수', () => {
+  const station = { id: '총신대입구', name: '총신대입구', dongCode: '1162010100' };
+
+  const [entry] = searchEntries(createWorkplaceSearchEntries(regionIndex, [station]), '이수역');
+
+  expect(entry.station).toEqual({ ...station, name: '이수' });
 });
 
 test('a workplace is a district of a group, not the group', () => {

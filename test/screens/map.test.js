@@ -1,8 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFixtureDatasets } from '../../dev/fixtureDatasets';
 import { getRegionCode } from '../../dev/fixtureRegions';
-import { launchAtHome, navigateByText, openTab, pressLabel, pressText } from '../support/app';
-import { fireMapEvent, getMapFeatures, openMapLayer, pressMapFeature } from '../support/map';
+import {
+  createServices,
+  launchAtHome,
+  navigateByText,
+  openTab,
+  pressLabel,
+  pressText,
+} from '../support/app';
+import {
+  fireMapEvent,
+  getMapFeatures,
+  openMapLayer,
+  pressMapMarker,
+  pressMapRegion,
+} from '../support/map';
 import { getComplex } from '../support/records';
 
 const getRegionCodes = (sourceId) =>
@@ -72,7 +86,7 @@ describe('a pressed region', () => {
   async function pressDistrict(name) {
     await launchAtHome();
     await openMapLayer('직장 밀집도');
-    await pressMapFeature('density', getRegionCode(name));
+    await pressMapRegion(getRegionCode(name));
   }
 
   test('is highlighted', async () => {
@@ -106,6 +120,19 @@ describe('a pressed region', () => {
   });
 });
 
+test('a marker offers every complex at its position', async () => {
+  const pressedComplex = getComplex('다온빌');
+  const coveredComplex = { ...pressedComplex, id: `${pressedComplex.id}0`, name: '다온빌2차' };
+  const datasets = createFixtureDatasets({ complexes: [pressedComplex, coveredComplex] });
+  await launchAtHome({}, createServices(datasets));
+  await openMapLayer('역에서 먼 단지');
+  await pressMapMarker(pressedComplex);
+
+  await navigateByText('다온빌2차 · 빌라', '단지 정보 보기');
+
+  expect(screen.getByRole('heading', { name: '다온빌2차' })).toBeVisible();
+});
+
 describe('a pressed marker', () => {
   beforeEach(async () => {
     await launchAtHome();
@@ -113,7 +140,7 @@ describe('a pressed marker', () => {
   });
 
   test('leads to Complex Detail, also without a price', async () => {
-    await pressMapFeature('complexes', getComplex('산마루빌').id);
+    await pressMapMarker(getComplex('산마루빌'));
 
     await navigateByText('단지 정보 보기');
 
@@ -121,7 +148,7 @@ describe('a pressed marker', () => {
   });
 
   test('shows a dash for a station beyond 5 km', async () => {
-    await pressMapFeature('complexes', getComplex('산마루빌').id);
+    await pressMapMarker(getComplex('산마루빌'));
 
     expect(screen.getByLabelText('지하철역 —')).toBeVisible();
   });
@@ -129,7 +156,7 @@ describe('a pressed marker', () => {
   test('does not rebuild the markers', async () => {
     const features = getMapFeatures('complexes');
 
-    await pressMapFeature('complexes', getComplex('산마루빌').id);
+    await pressMapMarker(getComplex('산마루빌'));
 
     expect(getMapFeatures('complexes')).toBe(features);
   });

@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import isEqual from 'lodash/isEqual';
 
 import { openTab, pressText, waitUntilLoaded } from './app';
 
 export const getMapFeatures = (sourceId) =>
   screen.getByTestId('map').props.overlay.sources[sourceId].data.features;
 
-export async function waitUntilMapIsLoaded() {
+async function waitUntilMapIsLoaded() {
   await waitFor(() => expect(screen.queryAllByText('지도 데이터를 불러오는 중').length).toBe(0));
 }
 
@@ -21,8 +22,12 @@ export async function fireMapEvent(eventName, argument) {
   await waitUntilMapIsLoaded();
 }
 
-/** Presses the feature of `sourceId` that has `propertyValue` among its properties. */
-export function pressMapFeature(sourceId, propertyValue) {
-  const hasValue = ({ properties }) => Object.values(properties).includes(propertyValue);
-  return fireMapEvent('press', getMapFeatures(sourceId).find(hasValue));
+export function pressMapRegion(regionCode) {
+  const isRegion = ({ properties }) => properties.regionCode === regionCode;
+  return fireMapEvent('press', getMapFeatures('density').find(isRegion));
+}
+
+export function pressMapMarker(complex) {
+  const isMarker = ({ geometry }) => isEqual(geometry.coordinates, [complex.lng, complex.lat]);
+  return fireMapEvent('press', getMapFeatures('complexes').find(isMarker));
 }

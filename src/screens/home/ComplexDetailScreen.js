@@ -12,7 +12,8 @@ const TITLE = '단지 정보';
 
 const ComplexDetailScreen = ({ route }) => {
   const { complexId, sizeM2 } = route.params;
-  const { status, ...loaded } = useComplex(complexId);
+  const loaded = useComplex(complexId);
+  const { status } = loaded;
   if (loaded.complex) return <ComplexDetail title={TITLE} initialSizeM2={sizeM2} {...loaded} />;
 
   return (

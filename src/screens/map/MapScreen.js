@@ -33,7 +33,7 @@ const MapScreen = () => {
   const [hasBaseMap, setHasBaseMap] = useState(true);
   const [bottomInset, setBottomInset] = useState(0);
   const layer = useMapLayer(layerName, isZoomedIn);
-  const selection = useMapSelection(layer.featuresBySource);
+  const selection = useMapSelection(layer);
   const { regionCode, complexId } = selection;
   const featuresBySource = { ...layer.featuresBySource, ...selection.featuresBySource };
 
@@ -86,7 +86,7 @@ const MapScreen = () => {
           {...sheetProps}
         />
       )}
-      {complexId && <ComplexSheet complexId={complexId} {...sheetProps} />}
+      {complexId && <ComplexSheet pressedComplexId={complexId} {...sheetProps} />}
     </View>
   );
 };

@@ -27,6 +27,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'MemberExpression[property.name="toSorted"]',
+          'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+          'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+        ].map((selector) => ({ selector, message: 'Not every Hermes release implements this.' })),
+      ],
+    },
+  },
+  {
     files: ['src/domain/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }] },
   },

@@ -11,7 +11,7 @@ import { createFakeApiClient } from './fakeApiClient';
 import { createFixtureDatasets } from './fixtureDatasets';
 import MapLibreRenderer from './MapLibreRenderer';
 
-const DEFAULT_API_BASE_URL = 'http://127.0.0.1:8000';
+const DEFAULT_API_BASE_URL = process.env.EXPO_PUBLIC_API_BASE_URL || 'http://127.0.0.1:8000';
 
 /** `?api=URL` selects a server. `?fake` selects the fake client: `?fake=html&delayMs=2000`. */
 function selectApiClient(query) {

@@ -17,7 +17,7 @@ test('the pickers lead to ten ranked rows, each with a price', async ({ app }) =
   await app.pressButton('저장');
 
   await expect(app.getByTestId('neighbourhood-card')).toHaveText(
-    Array(10).fill(/%[\d,]+명매매\s중위가 · [\d,]+건[\d,]+[억만]/),
+    Array(10).fill(/%[\d,]+명매매\s중위가\s· [\d,]+건[\d,]+[억만]/),
   );
 });
 

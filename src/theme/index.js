@@ -55,6 +55,8 @@ export const elevations = {
 
 export const FONT_FAMILY = 'Inter';
 export const MAX_FONT_SCALE = 1.3;
+/** For text in a control or a bar that cannot grow. */
+export const MAX_COMPACT_FONT_SCALE = 1.1;
 
 export const fontWeights = { regular: '400', semibold: '600', bold: '700' };
 

@@ -11,7 +11,7 @@ export function joinPhrases(text) {
   if (phrases.length === 1) return phrases[0];
   return phrases
     .map((phrase) => (phrase.length <= MAX_UNBROKEN_PHRASE_LENGTH ? joinWords(phrase) : phrase))
-    .join(PHRASE_SEPARATOR);
+    .join(`${NO_BREAK_SPACE}· `);
 }
 
 /** Prevents a line break between a Hangul syllable and the syllable or digit before it. */

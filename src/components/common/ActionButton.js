@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: sizes.field },
   outlined: { borderColor: palette.primaryOutline, borderWidth: 1 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { textAlign: 'center' },
 });
 
 export default ActionButton;

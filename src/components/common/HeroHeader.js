@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { palette, space } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, palette, space } from '../../theme';
 import FocusedStatusBar from './FocusedStatusBar';
 import Row from './Row';
 import ThemedText from './ThemedText';
@@ -25,7 +25,7 @@ const HeroHeader = ({ overline, title, actions, children }) => {
             role="heading"
             variant={titleVariant}
             color="inverse"
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {title}
           </ThemedText>

@@ -1,13 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, sizes } from '../../theme';
 import SwitchIndicator from './SwitchIndicator';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
 const InlineSwitch = ({ label, isOn, onChange }) => (
   <Touchable role="switch" aria-checked={isOn} style={styles.row} onPress={() => onChange(!isOn)}>
-    <ThemedText variant="caption" color={isOn ? 'primary' : 'secondary'}>
+    <ThemedText
+      variant="caption"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      color={isOn ? 'primary' : 'secondary'}
+    >
       {label}
     </ThemedText>
     <SwitchIndicator isOn={isOn} isSmall />

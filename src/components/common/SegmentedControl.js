@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { elevations, palette, radii, sizes } from '../../theme';
+import { elevations, MAX_COMPACT_FONT_SCALE, palette, radii, sizes } from '../../theme';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
@@ -45,7 +45,7 @@ const SegmentedControl = ({ label, options, value, onChange, appearance = 'onPag
                 variant="detail"
                 weight={isSelected ? 'semibold' : 'regular'}
                 color={isSelected ? colors.selectedText : colors.text}
-                maxFontSizeMultiplier={1.1}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

@@ -29,7 +29,8 @@ const ThemedText = ({ variant = 'body', weight, color = 'heading', style, childr
 );
 
 const styles = StyleSheet.create({
-  text: { fontFamily: FONT_FAMILY, fontVariant: ['tabular-nums'] },
+  // Text wraps in a row instead of overflowing it.
+  text: { flexShrink: 1, minWidth: 0, fontFamily: FONT_FAMILY, fontVariant: ['tabular-nums'] },
 });
 
 export default ThemedText;

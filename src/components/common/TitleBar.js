@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { palette, sizes, space } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, palette, sizes, space } from '../../theme';
 import Row from './Row';
 import ThemedText from './ThemedText';
 
@@ -10,7 +10,12 @@ const TitleBar = ({ title, leading, trailing, children }) => (
   <View style={[styles.container, { paddingTop: useSafeAreaInsets().top }]}>
     <Row gap={0} style={styles.bar}>
       <View style={styles.side}>{leading}</View>
-      <ThemedText role="heading" variant="heading" maxFontSizeMultiplier={1.1} style={styles.title}>
+      <ThemedText
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </ThemedText>
       <View style={[styles.side, styles.trailing]}>{trailing}</View>
@@ -28,7 +33,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: 50, paddingHorizontal: 6 },
   side: { flex: 1, flexDirection: 'row', minWidth: sizes.touchTarget },
   trailing: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1, textAlign: 'center' },
+  title: { textAlign: 'center' },
   content: { paddingBottom: space.cardGap, paddingHorizontal: space.page },
 });
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCompareToggle } from '../../hooks/useCompareDraft';
 import { UNKNOWN_REGION_LABEL } from '../../i18n/labels';
-import { palette, radii, sizes, space } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, palette, radii, sizes, space } from '../../theme';
 import Icon from '../common/Icon';
 import ThemedText from '../common/ThemedText';
 import Touchable from '../common/Touchable';
@@ -19,7 +19,7 @@ const ComparisonColumnHeader = ({ code, region }) => {
         style={styles.name}
         onPress={() => navigation.navigate('NeighbourhoodDetail', { regionCode: code })}
       >
-        <ThemedText variant="detail" weight="bold" maxFontSizeMultiplier={1.1}>
+        <ThemedText variant="detail" weight="bold" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {name}
         </ThemedText>
       </Touchable>

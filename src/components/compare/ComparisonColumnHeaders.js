@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_COMPARED_NEIGHBOURHOODS } from '../../domain/comparison';
-import { palette, radii, sizes, space } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, palette, radii, sizes, space } from '../../theme';
 import Icon from '../common/Icon';
 import ThemedText from '../common/ThemedText';
 import Touchable from '../common/Touchable';
@@ -23,7 +23,11 @@ const ComparisonColumnHeaders = ({ columns }) => {
           onPress={() => navigation.navigate('NeighbourhoodSearch')}
         >
           <Icon name="add" size={16} color="secondaryOnHeader" />
-          <ThemedText variant="detail" color="secondaryOnHeader" maxFontSizeMultiplier={1.1}>
+          <ThemedText
+            variant="detail"
+            color="secondaryOnHeader"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             동네 추가
           </ThemedText>
         </Touchable>

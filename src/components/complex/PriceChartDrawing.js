@@ -15,7 +15,13 @@ const PriceChartDrawing = ({ layout, width, selectedPoint }) => {
   return (
     <Svg width={width} height={CHART_HEIGHT} style={styles.drawing}>
       {budgetBand && (
-        <Rect x={left} width={right - left} {...budgetBand} fill={palette.budgetBand} />
+        <Rect
+          x={left}
+          width={right - left}
+          {...budgetBand}
+          fill={palette.budgetBand}
+          fillOpacity={0.6}
+        />
       )}
       <G fill={palette.secondary} fontFamily={FONT_FAMILY} fontSize={fontVariants.chart.fontSize}>
         {priceTicks.map(({ priceManwon, y }) => (

@@ -19,7 +19,7 @@ const HomeList = ({ page, nextPageLabel, footnote, ...listProps }) => {
       ref={listRef}
       testID="home-list"
       data={page.rows}
-      keyExtractor={(row) => row.region.code}
+      keyExtractor={(row) => String(row.rank ?? row.region.code)}
       initialNumToRender={10}
       refreshControl={
         <RefreshControl

@@ -1,12 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatInteger } from '../../i18n/format';
-import { palette, radii } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, palette, radii } from '../../theme';
 import ThemedText from '../common/ThemedText';
 
 const RankBadge = ({ rank, style }) => (
   <View style={[styles.badge, style]}>
-    <ThemedText variant="detail" weight="bold" color="accent" maxFontSizeMultiplier={1.1}>
+    <ThemedText
+      variant="detail"
+      weight="bold"
+      color="accent"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+    >
       {formatInteger(rank)}
     </ThemedText>
   </View>

@@ -24,7 +24,7 @@ const ComplexListControls = ({ matchCount, sortOrder, onSortOrderChange, onEditB
   return (
     <View>
       <Row isSpread>
-        <ThemedText role="heading" variant="heading">
+        <ThemedText role="heading" variant="heading" style={styles.heading}>
           {matchCount === null ? '예산 내 단지' : `예산 내 단지 ${formatComplexCount(matchCount)}`}
         </ThemedText>
         <Touchable
@@ -33,7 +33,7 @@ const ComplexListControls = ({ matchCount, sortOrder, onSortOrderChange, onEditB
           onPress={onEditBudget}
         >
           <Icon name="options-outline" size={16} />
-          <ThemedText variant="caption" weight="semibold" color="primary" style={styles.budgetText}>
+          <ThemedText variant="caption" weight="semibold" color="primary">
             {priceText}
           </ThemedText>
         </Touchable>
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     gap: space.tiny,
     minHeight: sizes.button,
   },
-  budgetText: { flexShrink: 1 },
+  heading: { paddingVertical: space.small },
   filters: { marginBottom: space.cardGap, marginTop: -space.small },
 });
 

@@ -112,9 +112,11 @@ const NeighbourhoodDetail = ({ neighbourhood, onSelectRegion }) => {
     <Screen header={header}>
       <PageList
         data={matches}
-        keyExtractor={(match) => match.complex.id}
+        // Rows have no state, so a new order updates the mounted rows instead of replacing them.
+        keyExtractor={(match, index) => String(index)}
         renderItem={renderMatch}
         initialNumToRender={4}
+        windowSize={3}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={renderEmptyState()}
         ListFooterComponent={matches.length > 0 ? footnote : null}

@@ -19,7 +19,11 @@ const LineBadges = ({ lineNames, style }) => (
           aria-label={lineName}
           style={[styles.badge, { backgroundColor: fill }]}
         >
-          <ThemedText weight="bold" style={[styles.label, { color: textColor }]}>
+          <ThemedText
+            weight="bold"
+            maxFontSizeMultiplier={1}
+            style={[styles.label, { color: textColor }]}
+          >
             {label}
           </ThemedText>
         </View>

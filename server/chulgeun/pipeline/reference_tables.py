@@ -40,8 +40,9 @@ def _replace_rows(session: Session, model: type[SQLModel], rows: pl.DataFrame) -
     columns = sql.SQL(", ").join(map(sql.Identifier, column_names))
     connection = cast(psycopg.Connection[Any], session.connection().connection.driver_connection)
     with connection.cursor() as cursor:
-        # TRUNCATE blocks readers until the commit, but no request reads these tables.
-        cursor.execute(sql.SQL("TRUNCATE {}").format(table))
+        # TRUNCATE is faster, but blocks readers until the commit, and /events reads the regions.
+        deletion = sql.SQL("DELETE FROM {}" if model is reference.Region else "TRUNCATE {}")
+        cursor.execute(deletion.format(table))
         statement = sql.SQL("COPY {} ({}) FROM STDIN (FORMAT csv)").format(table, columns)
         with cursor.copy(statement) as copy:
             for batch in rows.select(column_names).iter_slices(COPY_BATCH_SIZE):

@@ -6,8 +6,8 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from chulgeun.models.reference import Region
+from tests.api.events import INSTALL_ID, build_event
 
-INSTALL_ID = "3f2b8c1e-6a4d-4e0b-9d57-0c1a2b3c4d5e"
 JSON_HEADERS = {"Content-Type": "application/json"}
 
 
@@ -16,15 +16,6 @@ def regions(engine):
     with Session(engine) as session, session.begin():
         session.add(Region(code="1168000000", level="sigungu", name_ko="강남구"))
         session.add(Region(code="1168010100", level="dong", name_ko="역삼동"))
-
-
-def build_event(**overrides):
-    return {
-        "name": "screen_view",
-        "props": {"screen": "Home"},
-        "ts": "2027-01-02T03:04:05.678Z",
-        "installId": INSTALL_ID,
-    } | overrides
 
 
 def load_counts(engine):

@@ -14,6 +14,7 @@ from chulgeun.api.application import create_app
 from chulgeun.core.errors import ChulgeunError
 from chulgeun.core.settings import Settings
 from chulgeun.models.publication import DatasetMeta
+from tests.api.events import build_event
 from tests.pipeline.published_data import load_published_data
 from tests.sources.source_files import GANGNAM, SALE, write_download
 
@@ -84,6 +85,14 @@ def test_request_during_an_import_gets_the_previous_data(database_url, previous_
     with TestClient(create_app(Settings(database_url=database_url))) as client:
         response = client.get(f"/datasets/purchase-complexes/{GANGNAM}")
     assert response.json() == previous_data.get_body("purchase-complexes", GANGNAM)
+
+
+@pytest.mark.usefixtures("blocked_import")
+def test_event_during_an_import_waits_for_no_lock(database_url, monkeypatch):
+    monkeypatch.setenv("PGOPTIONS", "-c lock_timeout=1s")
+    event = build_event(name="workplace_set", props={"sigunguCode": GANGNAM})
+    with TestClient(create_app(Settings(database_url=database_url))) as client:
+        assert client.post("/events", json=event).status_code == 204
 
 
 @pytest.mark.usefixtures("blocked_import")

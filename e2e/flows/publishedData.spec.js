@@ -1,4 +1,4 @@
-// The expected values are those of the reference edition of the source files (docs/data.md).
+// The expected values are those of the source files that were published in January 2027.
 import { HAS_REAL_DATA } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 

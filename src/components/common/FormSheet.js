@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -27,6 +27,12 @@ const Backdrop = ({ style, ...props }) => (
   />
 );
 
+const ModalContainer = ({ children }) => (
+  <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
+    {children}
+  </View>
+);
+
 /**
  * A modal bottom sheet that is open while it is mounted. The library shortens a sheet's content
  * by the keyboard's height, so `footer`, the last item of that column, stays above the keyboard.
@@ -38,6 +44,7 @@ const FormSheet = ({ title, footer, scrollViewRef, onClose, children }) => {
   useBackHandler(onClose);
   useEffect(() => {
     sheetRef.current.present();
+    return () => Keyboard.dismiss();
   }, []);
 
   return (
@@ -45,6 +52,7 @@ const FormSheet = ({ title, footer, scrollViewRef, onClose, children }) => {
       {...SHEET_APPEARANCE}
       ref={sheetRef}
       backdropComponent={Backdrop}
+      containerComponent={ModalContainer}
       enableContentPanningGesture={false}
       enableDynamicSizing={false}
       keyboardBehavior="fillParent"
@@ -73,6 +81,7 @@ const FormSheet = ({ title, footer, scrollViewRef, onClose, children }) => {
 };
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: palette.backdrop },
   header: { paddingLeft: space.page, paddingRight: 6 },
   content: { gap: space.medium, padding: space.page, paddingTop: space.tiny },

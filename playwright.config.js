@@ -24,7 +24,6 @@ module.exports = defineConfig({
     baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
     locale: 'ko-KR',
     timezoneId: 'Asia/Seoul',
-    permissions: ['clipboard-read', 'clipboard-write'],
     viewport: { width: 390, height: 844 },
     launchOptions: { executablePath: findChromium() },
   },

@@ -127,8 +127,4 @@ export class AppPage {
       expect(await this.getByTestId('map').getAttribute('aria-busy')).toBe('false');
     }).toPass();
   }
-
-  readClipboard() {
-    return this.page.evaluate(() => navigator.clipboard.readText());
-  }
 }

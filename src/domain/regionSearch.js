@@ -1,4 +1,4 @@
-import sortBy from 'lodash/sortBy';
+import groupBy from 'lodash/groupBy';
 
 import { parseQuery } from './hangulSearch';
 import { isDong, isStatRegion, omitCityName } from './regions';
@@ -67,19 +67,16 @@ export function searchEntries(entries, queryText) {
   if (query.isEmpty) return [];
 
   const words = shortenedText.split(/\s+/).map(parseQuery);
-  const matchesByPriority = [
-    (entry) => query.equals(entry.shortName),
-    (entry) => query.isPrefixOf(entry.shortName),
-    (entry) => query.isPartOf(entry.shortName),
-    (entry) => words[words.length - 1].isPartOf(entry.shortName),
-    (entry) => entry.station === null,
-    () => true,
-  ];
-  const matchingEntries = entries.filter((entry) =>
-    words.every((word) => word.isPartOf(entry.path)),
-  );
+  const lastWord = words[words.length - 1];
 
-  return sortBy(matchingEntries, (entry) =>
-    matchesByPriority.findIndex((matches) => matches(entry)),
-  ).slice(0, MAX_RESULT_COUNT);
+  function getMatchRank({ shortName, station }) {
+    if (query.isPrefixOf(shortName)) return query.equals(shortName) ? 0 : 1;
+    if (lastWord.isPartOf(shortName)) return 2;
+    return station ? 4 : 3;
+  }
+
+  const matchingEntries = entries.filter(({ path }) => words.every((word) => word.isPartOf(path)));
+  // Object.values lists integer keys in ascending order.
+  const entriesByRank = Object.values(groupBy(matchingEntries, getMatchRank));
+  return entriesByRank.flat().slice(0, MAX_RESULT_COUNT);
 }

@@ -48,7 +48,7 @@ const DemographicBars = ({ ageBands, sexes }) => {
 const styles = StyleSheet.create({
   chart: { alignItems: 'flex-end', flexDirection: 'row', marginHorizontal: -space.cardGap },
   column: { alignItems: 'center', flex: 1, gap: space.tiny },
-  value: { textAlign: 'center' },
+  value: { fontSize: 11, fontVariant: ['proportional-nums'], textAlign: 'center' },
   bar: { borderRadius: 5, minHeight: MIN_BAR_HEIGHT, width: 24 },
 });
 

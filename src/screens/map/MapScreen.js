@@ -58,6 +58,7 @@ const MapScreen = () => {
         onPress={selection.selectFeature}
         onZoomChange={(zoom) => setIsZoomedIn(zoom >= MIN_DONG_ZOOM)}
       />
+      <View style={[styles.statusBarScrim, { height: topInset }]} />
       <MapControls
         layerName={layerName}
         status={layer.status}
@@ -93,6 +94,13 @@ const MapScreen = () => {
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: palette.mapBase, flex: 1 },
+  statusBarScrim: {
+    backgroundColor: palette.card,
+    opacity: 0.7,
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+  },
   panel: {
     bottom: 0,
     left: space.page,

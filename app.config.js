@@ -3,6 +3,7 @@ const { version } = require('./package.json');
 const NAVY = '#071A3D';
 const BLUE = '#1769E0';
 const APPLICATION_ID = 'kr.chulgeundongne.app';
+const BUILD_NUMBER = 1;
 
 const INTER_FONTS = ['400Regular', '600SemiBold', '700Bold'].map((style) => ({
   path: `./node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`,
@@ -42,6 +43,7 @@ module.exports = () => {
     icon: './assets/icon.png',
     android: {
       package: APPLICATION_ID,
+      versionCode: BUILD_NUMBER,
       adaptiveIcon: {
         backgroundColor: BLUE,
         foregroundImage: './assets/adaptive-icon.png',
@@ -52,6 +54,7 @@ module.exports = () => {
     },
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleDevelopmentRegion: 'ko' },
     },

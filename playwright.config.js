@@ -16,11 +16,13 @@ const createScreenshotProject = (width, height) => ({
 module.exports = defineConfig({
   fullyParallel: true,
   workers: 2,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
     baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
     locale: 'ko-KR',
     timezoneId: 'Asia/Seoul',

@@ -10,7 +10,8 @@ import {
   HITBOX_SIZE_BY_SOURCE,
   ZOOM_RANGE,
 } from '../src/components/map/mapRenderer';
-import { buildGreyStyle, omitTextLayers } from '../src/components/map/mapStyle';
+import { omitTextLayers } from '../src/components/map/mapStyle';
+import { buildGreyStyle } from './greyStyle';
 
 /** As on a phone, the topmost source with a feature in its hitbox receives the press. */
 function queryPressedFeature(map, { point, lngLat }) {
@@ -55,7 +56,7 @@ const MapMarker = ({ map, position, children }) => {
  * @param {import('../src/components/map/mapRenderer').MapRendererProps} props
  */
 const MapLibreRenderer = (props) => {
-  const { overlay, markers, bounds, padding, onPress, onZoomChange, onBaseMapUnavailable } = props;
+  const { overlay, markers, bounds, padding, onPress, onZoomChange, onBaseMapChange } = props;
   const containerRef = useRef(null);
   const [loadedMap, setLoadedMap] = useState(null);
   const [isIdle, setIsIdle] = useState(false);
@@ -87,9 +88,9 @@ const MapLibreRenderer = (props) => {
     map.on('idle', () => setIsIdle(true));
     map.on('zoom', (event) => handleZoom(event));
     map.on('click', (event) => handleClick(event));
-    onBaseMapUnavailable();
+    onBaseMapChange(false);
     return () => map.remove();
-  }, [onBaseMapUnavailable]);
+  }, [onBaseMapChange]);
 
   useEffect(() => {
     for (const { id, paint } of omitTextLayers(overlay.layers)) {

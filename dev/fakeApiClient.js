@@ -2,8 +2,6 @@ import { AxiosError } from 'axios';
 
 import { getDatasetPath } from '../src/services/apiClient';
 
-const REF_MONTH = '2026-12';
-
 function throwAxiosError(message, code) {
   throw new AxiosError(message, code);
 }
@@ -36,11 +34,12 @@ export function createFakeApiClient(initialDatasets) {
   const requestedPaths = [];
   const postedEvents = [];
   let publicationCount = 0;
+  let refMonth = '2026-12';
   let fault = {};
 
   const createEnvelope = (dataset) => ({
     dataset,
-    refMonth: REF_MONTH,
+    refMonth,
     version: versionByDataset[dataset] ?? 'initial',
     isSample: true,
   });
@@ -83,7 +82,8 @@ export function createFakeApiClient(initialDatasets) {
     },
 
     /** Replaces datasets and gives them a new version, as an import does. */
-    publishDatasets(changedDatasets) {
+    publishDatasets(changedDatasets, nextRefMonth = refMonth) {
+      refMonth = nextRefMonth;
       publicationCount += 1;
       Object.assign(datasets, changedDatasets);
       for (const name of Object.keys(changedDatasets)) {

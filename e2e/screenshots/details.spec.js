@@ -42,6 +42,26 @@ test('complex and favourites', async ({ app, captureScreen }) => {
   await captureScreen('more-favourite-deletion');
 });
 
+test('one size in budget and a high jeonse ratio, on fixtures', async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await page.goto('/?fake');
+  await app.completeFirstRun('역삼동');
+  await app.openNeighbourhood('봉천동');
+  await app.openBudgetSheet();
+  await app.selectOption('5억');
+  await app.pressButton(/^상세 조건/);
+  await app.toggleSwitch('일부 면적만 맞아도 보기');
+  await app.applyBudget();
+  await captureScreen('neighbourhood-any-size');
+  await app.openComplex('푸른언덕');
+  await app.selectOption('84㎡ 3건');
+  await app.getByTestId('complex-median').evaluate((element) => element.scrollIntoView());
+  await captureScreen('complex-jeonse-ratio');
+});
+
 test('complex loading and unavailable', async ({ app, page, captureScreen }) => {
   const failPendingRequests = await suspendRequests(page, /complex-details/);
   await app.startAtHome('역삼동');

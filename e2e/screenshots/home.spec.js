@@ -46,6 +46,11 @@ test('two workplaces', async ({ app, captureScreen }) => {
   await app.getByTestId('complex-card').first().click();
   await expect(app.getByTestId('complex-median')).toBeVisible();
   await captureScreen('complex-two-workplaces');
+  await app.launch();
+  await app.openTab('비교');
+  for (const name of ['흑석동', '봉천동']) await app.addToComparison(name);
+  await app.waitUntilLoaded();
+  await captureScreen('compare-two-workplaces');
 });
 
 test('loading and offline', async ({ app, page, captureScreen }) => {

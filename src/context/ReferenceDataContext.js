@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import keyBy from 'lodash/keyBy';
+import some from 'lodash/some';
 import { createContext, use, useMemo } from 'react';
 
 import { createRegionIndex } from '../domain/regions';
@@ -25,7 +26,11 @@ export const ReferenceDataProvider = ({ children }) => {
   const regionIndex = useMemo(() => (regions ? createRegionIndex(regions) : null), [regions]);
   const hasLoadFailed = regionsQuery.isError || metaQuery.isLoadingError;
   const referenceData = useMemo(
-    () => ({ metaByDataset: keyBy(metaRows, 'dataset'), hasLoadFailed }),
+    () => ({
+      metaByDataset: keyBy(metaRows, 'dataset'),
+      isSample: some(metaRows, 'isSample'),
+      hasLoadFailed,
+    }),
     [metaRows, hasLoadFailed],
   );
 

@@ -2,7 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 import * as yup from 'yup';
 
 import { computeDistanceM } from './distance';
-import { getCentroid } from './regions';
+import { getCentroid, omitCityName } from './regions';
 import { ALL_WORKERS, computeDemographicMix, findResidence } from './residences';
 import { computeMean } from './statistics';
 
@@ -17,13 +17,26 @@ export const comparisonFormSchema = yup.object({
   }),
 });
 
-/** Maps stored codes to `{code, region}`. A code that no longer resolves has a null region. */
+/** Maps stored codes to `{code, region, name}`; both are null for a code that no longer resolves. */
 export function resolveComparedCodes(storedCodes, regionIndex) {
-  const entries = storedCodes.map((storedCode) => {
+  const resolvedEntries = storedCodes.map((storedCode) => {
     const region = regionIndex.resolveNeighbourhood(storedCode);
     return { code: region?.code ?? storedCode, region };
   });
-  return uniqBy(entries, 'code');
+  const entries = uniqBy(resolvedEntries, 'code');
+
+  function getDistinctName(region) {
+    const isRepeated = entries.some(
+      (entry) => entry.region !== region && entry.region?.nameKo === region.nameKo,
+    );
+    return isRepeated
+      ? `${omitCityName(regionIndex.getParent(region).nameKo)} ${region.nameKo}`
+      : region.nameKo;
+  }
+  return entries.map((entry) => ({
+    ...entry,
+    name: entry.region && getDistinctName(entry.region),
+  }));
 }
 
 /** Includes distances beyond 5 km and skips complexes without coordinates. */

@@ -43,13 +43,13 @@ function computeJeonseRatio(transactions) {
   const sizeCount = countSizes(transactions);
   const purchase = summarizePrices(filterByDealType(transactions, 'purchase'));
   const jeonse = summarizePrices(filterByDealType(transactions, 'jeonse'));
-  const isComparable =
-    sizeCount === 1 &&
+  const hasEnoughContracts =
     Math.min(purchase.transactionCount, jeonse.transactionCount) >= MIN_RELIABLE_TRANSACTION_COUNT;
+  const isComparable = hasEnoughContracts && sizeCount === 1;
 
   return {
     ratio: isComparable ? computeRatio(jeonse.medianPriceManwon, purchase.medianPriceManwon) : null,
-    hasSeveralSizes: sizeCount > 1,
+    needsSize: hasEnoughContracts && sizeCount > 1,
     purchase,
     jeonse,
   };

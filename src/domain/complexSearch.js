@@ -1,6 +1,8 @@
-import { parseQuery } from './hangulSearch';
+import { parseQuery, searchWhileComposing } from './hangulSearch';
 
 export function filterMatchesByName(matches, queryText) {
-  const query = parseQuery(queryText);
-  return query.isEmpty ? matches : matches.filter(({ complex }) => query.isPartOf(complex.name));
+  return searchWhileComposing(queryText, (text) => {
+    const query = parseQuery(text);
+    return query.isEmpty ? matches : matches.filter(({ complex }) => query.isPartOf(complex.name));
+  });
 }

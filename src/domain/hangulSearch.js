@@ -9,6 +9,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import range from 'lodash/range';
 
 const OPTIONAL_SPACES = '\\s*';
+const VOWEL_STROKE_DOTS = /[\u318D\u119E\u11A2]+$/;
 // In Unicode order, a syllable's completions follow it: at most 4 vowels with 28 finals each.
 const MAX_COMPLETION_COUNT = 4 * 28;
 
@@ -62,4 +63,16 @@ export function parseQuery(queryText) {
     isPrefixOf: createMatcher(`^${pattern}`),
     isPartOf: createMatcher(pattern),
   };
+}
+
+/**
+ * Calls `search(text)` for `queryText`. The 천지인 keyboard builds a vowel from strokes, through a
+ * dot or another vowel (강니 before 강나), so a last vowel that gives no result is ignored.
+ */
+export function searchWhileComposing(queryText, search) {
+  const text = queryText.replace(VOWEL_STROKE_DOTS, '');
+  const results = search(text);
+  const lastCharacter = text.slice(-1);
+  if (results.length > 0 || !isSyllable(lastCharacter) || hasBatchim(lastCharacter)) return results;
+  return search(text.slice(0, -1) + disassemble(lastCharacter)[0]);
 }

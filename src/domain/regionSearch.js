@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
-import { parseQuery } from './hangulSearch';
+import { parseQuery, searchWhileComposing } from './hangulSearch';
 import { isDong, isStatRegion, omitCityName } from './regions';
 
 const MAX_RESULT_COUNT = 50;
@@ -60,8 +60,7 @@ export const createNeighbourhoodSearchEntries = (regionIndex) => [
   ...createRegionEntries(regionIndex, isDong),
 ];
 
-/** Returns the entries that match `queryText`, best match first. */
-export function searchEntries(entries, queryText) {
+function rankMatchingEntries(entries, queryText) {
   const shortenedText = queryText.trim().replace(SIDO_SUFFIX, '$1$2');
   const query = parseQuery(shortenedText);
   if (query.isEmpty) return [];
@@ -80,3 +79,7 @@ export function searchEntries(entries, queryText) {
   const entriesByRank = Object.values(groupBy(matchingEntries, getMatchRank));
   return entriesByRank.flat().slice(0, MAX_RESULT_COUNT);
 }
+
+/** Returns the entries that match `queryText`, best match first. */
+export const searchEntries = (entries, queryText) =>
+  searchWhileComposing(queryText, (text) => rankMatchingEntries(entries, text));

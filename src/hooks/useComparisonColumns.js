@@ -2,13 +2,13 @@ import { useRegionIndex } from '../context/ReferenceDataContext';
 import { useRecord } from '../context/UserRecordsContext';
 import { summarizeResidents } from '../domain/comparison';
 import { useCompareDraft } from './useCompareDraft';
-import { combineStatuses, usePartitions } from './useDataset';
+import { combineStatuses, findOldestRefMonth, usePartitions } from './useDataset';
 import { useNeighbourhoodSummaries } from './useNeighbourhoodSummaries';
 import { useWorkplaces } from './useWorkplaces';
 
 /**
  * Loads each column of Compare. `purchase`, `jeonse` and each item of `residents` (one for each
- * workplace) are `{status, summary}`. A column whose region is gone has only `code` and `region`.
+ * workplace) are `{status, summary}`. A column whose region is gone is its bare draft entry.
  */
 export function useComparisonColumns() {
   const regionIndex = useRegionIndex();
@@ -21,12 +21,12 @@ export function useComparisonColumns() {
   const purchase = useNeighbourhoodSummaries(regions, { ...budget, dealType: 'purchase' });
   const jeonse = useNeighbourhoodSummaries(regions, { ...budget, dealType: 'jeonse' });
 
-  const columns = draft.map(({ code, region }) => {
-    if (!region) return { code, region };
+  const columns = draft.map((entry) => {
+    const { region } = entry;
+    if (!region) return entry;
     const index = regions.indexOf(region);
     return {
-      code,
-      region,
+      ...entry,
       statRegion: regionIndex.getStatRegion(region),
       purchase: purchase[index],
       jeonse: jeonse[index],
@@ -37,6 +37,12 @@ export function useComparisonColumns() {
     };
   });
 
-  const status = combineStatuses([...purchase, ...jeonse, ...Object.values(statsByWorkplaceCode)]);
-  return { status, columns };
+  const priceStates = [...purchase, ...jeonse];
+  const residenceStates = Object.values(statsByWorkplaceCode);
+  return {
+    status: combineStatuses([...priceStates, ...residenceStates]),
+    priceMonth: findOldestRefMonth(priceStates),
+    residenceMonth: findOldestRefMonth(residenceStates),
+    columns,
+  };
 }

@@ -1,4 +1,5 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
+import min from 'lodash/min';
 import uniq from 'lodash/uniq';
 import zipObject from 'lodash/zipObject';
 
@@ -23,6 +24,8 @@ export function combineStatuses(states) {
   if (states.some((state) => state.status === 'failed')) return 'failed';
   return states.every((state) => state.status === 'ready') ? 'ready' : 'loading';
 }
+
+export const findOldestRefMonth = (states) => min(states.map((state) => state.refMonth));
 
 export function useDataset(dataset, { partitionKey = null, enabled = true } = {}) {
   const { repository } = useServices();

@@ -6,6 +6,7 @@ import { useRegionIndex } from '../context/ReferenceDataContext';
 import { useRecord } from '../context/UserRecordsContext';
 import { RANKS_PER_PAGE } from '../domain/residences';
 import { sortDongsByLongestDistance, takeDongsInPartitions } from '../domain/sharedCommute';
+import { findOldestRefMonth } from './useDataset';
 import { useNeighbourhoodSummaries } from './useNeighbourhoodSummaries';
 import { useRanking } from './useRanking';
 import { useWorkplaces } from './useWorkplaces';
@@ -34,7 +35,7 @@ function useRowsWithSummaries(rows) {
 /** The top ten ranks. With 예산 맞는 곳만, further pages load and rows without a match are hidden. */
 export function useRankingRows() {
   const isBudgetOnly = useRecord('homeFilter', (filter) => filter.isBudgetOnly);
-  const { status, residences } = useRanking();
+  const { status, refMonth, residences } = useRanking();
   const { pageCount, loadNextPage } = usePageCount(residences);
   const rankCount = (isBudgetOnly ? pageCount : 1) * RANKS_PER_PAGE;
   const { neighbourhoods, rows } = useRowsWithSummaries(residences.slice(0, rankCount));
@@ -43,8 +44,10 @@ export function useRankingRows() {
     status,
     neighbourhoods,
     rows: isBudgetOnly ? rows.filter(mayHaveMatches) : rows,
+    residenceMonth: refMonth,
     topWorkerShare: residences[0]?.workerShare ?? null,
     hasNextPage: isBudgetOnly && rankCount < residences.length,
+    priceMonth: findOldestRefMonth(rows),
     isPageLoading: rows.some(isLoading),
     loadNextPage,
   };
@@ -71,6 +74,7 @@ export function useSharedCommuteRows() {
       summary ? region.code : region.statRegionCode,
     ),
     hasNextPage: nearestDongs.length < dongs.length,
+    priceMonth: findOldestRefMonth(rows),
     isPageLoading: rows.some(isLoading),
     loadNextPage,
   };

@@ -12,7 +12,7 @@ export function useNeighbourhoodComplexes(neighbourhood, { sortOrder, queryText 
   const budget = useRecord('budget');
   const workplaces = useWorkplaces();
   const statRegion = useRegionIndex().getStatRegion(neighbourhood);
-  const [{ status, summary }, { summary: statRegionSummary }] = useNeighbourhoodSummaries(
+  const [{ status, refMonth, summary }, { summary: statRegionSummary }] = useNeighbourhoodSummaries(
     [neighbourhood, statRegion],
     budget,
   );
@@ -25,5 +25,5 @@ export function useNeighbourhoodComplexes(neighbourhood, { sortOrder, queryText 
     () => filterMatchesByName(sortedMatches, queryText),
     [queryText, sortedMatches],
   );
-  return { status, summary, statRegionSummary, matches };
+  return { status, refMonth, summary, statRegionSummary, matches };
 }

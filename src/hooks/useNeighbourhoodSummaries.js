@@ -2,8 +2,8 @@ import { summarizeNeighbourhood } from '../domain/neighbourhoods';
 import { usePartitions } from './useDataset';
 
 /**
- * Returns `{status, summary}` for each of `neighbourhoods`. A summary keeps its identity until its
- * partition or the budget changes, so a memoised row does not render again for other rows.
+ * Returns `{status, refMonth, summary}` for each neighbourhood. A summary keeps its identity until
+ * its partition or the budget changes, so a memoised row does not render again for other rows.
  */
 export function useNeighbourhoodSummaries(neighbourhoods, budget) {
   const partitionByCode = usePartitions(
@@ -12,7 +12,11 @@ export function useNeighbourhoodSummaries(neighbourhoods, budget) {
   );
 
   return neighbourhoods.map((neighbourhood) => {
-    const { status, rows } = partitionByCode[neighbourhood.statRegionCode];
-    return { status, summary: rows ? summarizeNeighbourhood(neighbourhood, rows, budget) : null };
+    const { status, rows, refMonth } = partitionByCode[neighbourhood.statRegionCode];
+    return {
+      status,
+      refMonth,
+      summary: rows ? summarizeNeighbourhood(neighbourhood, rows, budget) : null,
+    };
   });
 }

@@ -16,7 +16,7 @@ export function useResidenceStats() {
 export function useRanking() {
   const regionIndex = useRegionIndex();
   const { ageBand, sex } = useRecord('homeFilter');
-  const { status, rows } = useResidenceStats();
+  const { status, rows, refMonth } = useResidenceStats();
 
   const residences = useMemo(
     () =>
@@ -25,5 +25,5 @@ export function useRanking() {
         .filter((residence) => residence.region !== null),
     [ageBand, regionIndex, rows, sex],
   );
-  return { status, residences };
+  return { status, refMonth, residences };
 }

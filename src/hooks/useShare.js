@@ -4,13 +4,13 @@ import { describeAttribution } from '../i18n/shareText';
 import { showToast } from '../services/toasts';
 
 /** Returns `shareLines(lines)`, which appends the data's source and opens the share sheet. */
-export function useShare() {
+export function useShare(refMonth) {
   const { shareText } = useServices();
-  const { metaByDataset } = useReferenceData();
+  const { isSample } = useReferenceData();
 
   return async function shareLines(lines) {
     try {
-      await shareText([...lines, '', describeAttribution(metaByDataset)].join('\n'));
+      await shareText([...lines, '', describeAttribution({ isSample, refMonth })].join('\n'));
     } catch (error) {
       console.warn(`Sharing failed: ${error.message}`);
       showToast('error', '공유하지 못했습니다', '잠시 뒤 다시 시도해 주세요.');

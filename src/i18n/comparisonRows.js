@@ -22,7 +22,7 @@ const MISSING_CELL = { text: MISSING_VALUE };
 const LOADING_CELL = { text: MISSING_VALUE, isLoading: true };
 
 export const describeComparedRegions = (entries) =>
-  entries.map(({ region }) => region?.nameKo ?? UNKNOWN_REGION_LABEL).join(', ');
+  entries.map(({ name }) => name ?? UNKNOWN_REGION_LABEL).join(', ');
 
 const createValueCell = (value, format, note) => ({ value, text: format(value), note });
 

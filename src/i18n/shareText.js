@@ -3,13 +3,10 @@ import { describeComplexFacts } from './complexText';
 import { formatDate, formatDistance, formatPrice, joinParts } from './format';
 import { APP_NAME, SAMPLE_DATA_MESSAGE, UNKNOWN_REGION_LABEL } from './labels';
 
-export function describeAttribution(metaByDataset) {
-  const transactionsMeta = metaByDataset['complex-details'];
+export function describeAttribution({ isSample, refMonth }) {
   return joinParts(
     APP_NAME,
-    transactionsMeta?.isSample
-      ? SAMPLE_DATA_MESSAGE
-      : `${formatDate(transactionsMeta?.refMonth)}까지의 실거래가 등 공공데이터 기준`,
+    isSample ? SAMPLE_DATA_MESSAGE : `${formatDate(refMonth)}까지의 실거래가 등 공공데이터 기준`,
   );
 }
 

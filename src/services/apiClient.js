@@ -1,6 +1,6 @@
 import { create as createAxios } from 'axios';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export const getDatasetPath = (dataset, partitionKey) =>
   partitionKey ? `/datasets/${dataset}/${partitionKey}` : `/datasets/${dataset}`;
@@ -11,6 +11,8 @@ export function createApiClient(baseUrl) {
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     responseType: 'text',
+    // A reset cannot clear the system's HTTP cache, whose paths would reveal the workplace.
+    headers: { 'Cache-Control': 'no-store' },
   });
   const fetchText = async (path, params) => (await httpClient.get(path, { params })).data;
 

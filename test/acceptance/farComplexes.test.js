@@ -9,7 +9,8 @@ test('10. at 2,000 m the layer has the complexes at 2,001 m and 5,200 m, not the
   await launchAtHome();
   await openMapLayer('역에서 먼 단지');
 
-  fireEvent(screen.getByLabelText('역에서 먼 단지 기준'), 'slidingComplete', 2000);
+  const slider = screen.getByTestId('far-threshold-slider', { includeHiddenElements: true });
+  fireEvent(slider, 'slidingComplete', 2000);
   await waitUntilLoaded();
 
   expect(getMapFeatures('complexes').map(({ geometry }) => geometry.coordinates)).toEqual([

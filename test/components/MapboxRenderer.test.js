@@ -33,9 +33,10 @@ const createProps = (overrides) => ({
   bounds: { sw: [126, 37], ne: [128, 38] },
   padding: { top: 1, right: 2, bottom: 3, left: 4 },
   bottomInset: 100,
+  loadAttempt: 1,
   onPress: jest.fn(),
   onZoomChange: jest.fn(),
-  onBaseMapUnavailable: jest.fn(),
+  onBaseMapChange: jest.fn(),
   ...overrides,
 });
 
@@ -129,19 +130,43 @@ describe.each([
   });
 
   test('reports the missing base map', async () => {
-    const { onBaseMapUnavailable } = await renderFallback();
+    const { onBaseMapChange } = await renderFallback();
 
-    expect(onBaseMapUnavailable).toHaveBeenCalledTimes(1);
+    expect(onBaseMapChange).toHaveBeenLastCalledWith(false);
+  });
+
+  test('keeps localizeLabels, whose removal crashes Android', async () => {
+    await renderFallback();
+
+    expect(getMapView().props.localizeLabels).toEqual({ locale: 'ko' });
   });
 });
 
-test('a tile error after the style has loaded keeps the base map', async () => {
-  const { onBaseMapUnavailable } = await renderMap();
+describe('a tile error after the style has loaded', () => {
+  let props;
 
-  await fireMapCallback('onDidFinishLoadingStyle');
+  beforeEach(async () => {
+    props = await renderMap();
+    await fireMapCallback('onDidFinishLoadingStyle');
+    await fireMapCallback('onMapLoadingError');
+  });
+
+  test('keeps the style', () => {
+    expect(getMapView().props.styleURL).toBe(StyleURL.Light);
+  });
+
+  test('is reported', () => {
+    expect(props.onBaseMapChange).toHaveBeenLastCalledWith(false);
+  });
+});
+
+test('a new load attempt retries a style that failed', async () => {
+  const props = await renderMap();
   await fireMapCallback('onMapLoadingError');
 
-  expect(onBaseMapUnavailable).not.toHaveBeenCalled();
+  screen.rerender(<MapboxRenderer {...props} loadAttempt={2} />);
+
+  expect(getMapView().props.styleURL).toBe(StyleURL.Light);
 });
 
 test('a source with unchanged data does not render again', async () => {

@@ -1,7 +1,8 @@
 import { validate } from '@mapbox/mapbox-gl-style-spec';
 import sortedUniq from 'lodash/sortedUniq';
 
-import { buildGreyStyle, buildOverlay, GREY_STYLE } from '../../src/components/map/mapStyle';
+import { buildGreyStyle } from '../../dev/greyStyle';
+import { buildOverlay, GREY_STYLE } from '../../src/components/map/mapStyle';
 
 const GLYPHS = 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf';
 

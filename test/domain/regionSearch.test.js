@@ -16,6 +16,8 @@ const searchPaths = (queryText, entries = workplaceEntries) =>
 
 test.each([
   ['강나', '서울 강남구'],
+  ['강니', '서울 강남구'],
+  ['서ㅊㆍ', '서울 서초구'],
   ['강남ㄱ', '서울 강남구'],
   ['ㄱㄴㄱ', '서울 강남구'],
   [' 강 남 구 ', '서울 강남구'],

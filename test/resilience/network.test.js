@@ -48,6 +48,16 @@ describe.each(Object.keys(FAULTS))('fault "%s"', (kind) => {
   });
 });
 
+test('old prices keep their own reference month when their refresh fails', async () => {
+  const { apiClient } = await launchAtHome();
+  apiClient.publishDatasets(NEW_DATASETS, '2027-03');
+  apiClient.setFault({ kind: 'offline', path: '/datasets' });
+
+  await pullToRefresh();
+
+  expect(screen.getByText(/중위가는 2026\.12까지/)).toBeVisible();
+});
+
 test('a warm launch requests /meta only', async () => {
   const services = await launchAtHome();
   services.apiClient.requestedPaths.length = 0;

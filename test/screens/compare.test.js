@@ -57,6 +57,12 @@ test('has separate share and distance rows for a second workplace', async () => 
   expect(screen.getByText('여의도동까지 직선거리')).toBeVisible();
 });
 
+test('distinguishes dongs of the same name by their district', async () => {
+  await openCompare([], { settings: { compareDraft: ['1168010700', '1138010900'] } });
+
+  expectRows('comparison-column', ['강남구 신사동', '은평구 신사동']);
+});
+
 test('removes a column without asking', async () => {
   await openCompare(['봉천동', '송파구']);
 

@@ -59,7 +59,7 @@ test('says so when the base map is unavailable', async () => {
   await launchAtHome();
   await openMapLayer('직장 밀집도');
 
-  await fireMapEvent('baseMapUnavailable');
+  await fireMapEvent('baseMapChange', false);
 
   expect(screen.getByText('배경 지도를 불러오지 못해 데이터만 표시합니다')).toBeVisible();
 });
@@ -67,7 +67,7 @@ test('says so when the base map is unavailable', async () => {
 test('uses the threshold that is set in More', async () => {
   await launchAtHome();
   await openTab('더보기');
-  await pressLabel('기준 거리 늘리기');
+  await pressLabel(/^기준 거리 늘리기/);
 
   await openMapLayer('역에서 먼 단지');
 

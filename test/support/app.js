@@ -57,7 +57,7 @@ export async function launchAtHome(records, services = createServices()) {
   return services;
 }
 
-export async function pressElement(element) {
+async function pressElement(element) {
   fireEvent.press(element);
   await runPendingTasks();
 }

@@ -3,10 +3,16 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = require('@gorhom/bottom-sheet/mock');
+  // The library's mock never calls onDismiss.
+  class BottomSheetModal extends libraryMock.BottomSheetModal {
+    dismiss() {
+      this.props.onDismiss();
+    }
+  }
+  return { __esModule: true, ...libraryMock, BottomSheetModal };
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

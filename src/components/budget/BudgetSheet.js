@@ -1,70 +1,14 @@
-import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import ModalSheet from '../common/ModalSheet';
+import BudgetForm from './BudgetForm';
 
-import { DEAL_TYPES } from '../../domain/budget';
-import { useBudgetForm } from '../../hooks/useBudgetForm';
-import { useScrollOnFocus } from '../../hooks/useScrollOnFocus';
-import { formatComplexCount, joinParts } from '../../i18n/format';
-import { DEAL_TYPE_LABELS, toOptions } from '../../i18n/labels';
-import ActionButton from '../common/ActionButton';
-import FormSheet from '../common/FormSheet';
-import Row from '../common/Row';
-import Section from '../common/Section';
-import SegmentedControl from '../common/SegmentedControl';
-import AdvancedFilters from './AdvancedFilters';
-import BuildingTypeSection from './BuildingTypeSection';
-import PriceSection from './PriceSection';
-import RangeFields from './RangeFields';
-
-/** Edits the stored budget. Apply counts the matches in `neighbourhoods`; closing discards. */
-const BudgetSheet = ({ neighbourhoods, onClose }) => {
-  const scrollViewRef = useRef(null);
-  const priceScroll = useScrollOnFocus(scrollViewRef);
-  const areaScroll = useScrollOnFocus(scrollViewRef);
-  const { form, isValid, matchCount, resetToDefault } = useBudgetForm({
-    neighbourhoods,
-    onSaved: onClose,
-  });
-
-  const footer = (
-    <Row>
-      <ActionButton label="초기화" variant="link" onPress={resetToDefault} />
-      <ActionButton
-        label={joinParts('적용', matchCount !== null && `단지 ${formatComplexCount(matchCount)}`)}
-        isLarge
-        disabled={!isValid}
-        style={styles.applyButton}
-        onPress={form.submitForm}
-      />
-    </Row>
-  );
-
-  return (
-    <FormSheet title="예산 설정" footer={footer} scrollViewRef={scrollViewRef} onClose={onClose}>
-      <SegmentedControl
-        label="거래 유형"
-        options={toOptions(DEAL_TYPES, DEAL_TYPE_LABELS)}
-        value={form.values.dealType}
-        onChange={(dealType) => form.setFieldValue('dealType', dealType)}
-      />
-      <PriceSection form={form} {...priceScroll} />
-      <BuildingTypeSection form={form} />
-      <Section title="전용면적" isOptional onLayout={areaScroll.onLayout}>
-        <RangeFields
-          form={form}
-          name="area"
-          quantityLabel="면적"
-          unit="㎡"
-          onFocusChange={areaScroll.onFocusChange}
-        />
-      </Section>
-      <AdvancedFilters form={form} onExpand={() => scrollViewRef.current?.scrollToEnd()} />
-    </FormSheet>
-  );
-};
-
-const styles = StyleSheet.create({
-  applyButton: { flex: 1 },
-});
+/**
+ * The form's state must be inside the sheet. The sheet's portal forwards props one commit late,
+ * which would make a controlled text input revert each keystroke.
+ */
+const BudgetSheet = ({ neighbourhoods, onClose }) => (
+  <ModalSheet onClose={onClose}>
+    <BudgetForm neighbourhoods={neighbourhoods} />
+  </ModalSheet>
+);
 
 export default BudgetSheet;

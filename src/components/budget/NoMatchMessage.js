@@ -13,7 +13,7 @@ const NoMatchMessage = ({ neighbourhoods, onEditBudget }) => {
       hint={
         raise
           ? '최대 금액을 올리면 볼 수 있는 단지가 있습니다.'
-          : '최근 12개월간 이 조건으로 신고된 거래가 없습니다.'
+          : '금액, 주택 유형이나 면적 조건을 넓혀 보세요.'
       }
     >
       {raise && (

@@ -1,10 +1,15 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import ThemedText from './ThemedText';
 
-const FieldError = ({ message }) =>
-  message ? (
-    <ThemedText role="alert" aria-live="polite" variant="caption" color="error">
+const FieldError = ({ message }) => {
+  useAnnouncement(message);
+  if (!message) return null;
+
+  return (
+    <ThemedText role="alert" variant="caption" color="error">
       {message}
     </ThemedText>
-  ) : null;
+  );
+};
 
 export default FieldError;

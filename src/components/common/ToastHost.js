@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { elevations, palette, radii, space } from '../../theme';
 import TitleBlock from './TitleBlock';
 
@@ -11,9 +11,7 @@ const TOP_OFFSET = 70;
 const STRIPE_COLORS = { info: palette.primary, warning: palette.star, error: palette.error };
 
 const ToastCard = ({ type, text1, text2, isVisible }) => {
-  useEffect(() => {
-    if (isVisible) AccessibilityInfo.announceForAccessibility(text1);
-  }, [isVisible, text1]);
+  useAnnouncement(isVisible ? text1 : null);
 
   return (
     <View aria-hidden={!isVisible} style={[styles.card, { borderLeftColor: STRIPE_COLORS[type] }]}>

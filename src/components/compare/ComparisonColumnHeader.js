@@ -2,16 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useCompareToggle } from '../../hooks/useCompareDraft';
-import { UNKNOWN_REGION_LABEL } from '../../i18n/labels';
 import { MAX_COMPACT_FONT_SCALE, palette, radii, sizes, space } from '../../theme';
 import Icon from '../common/Icon';
 import ThemedText from '../common/ThemedText';
 import Touchable from '../common/Touchable';
 
-const ComparisonColumnHeader = ({ code, region }) => {
+const ComparisonColumnHeader = ({ code, name }) => {
   const navigation = useNavigation();
   const { toggleCompared } = useCompareToggle(code);
-  const name = region?.nameKo ?? UNKNOWN_REGION_LABEL;
 
   return (
     <View testID="comparison-column" style={styles.header}>

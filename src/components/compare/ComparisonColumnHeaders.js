@@ -2,20 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_COMPARED_NEIGHBOURHOODS } from '../../domain/comparison';
+import { UNKNOWN_REGION_LABEL } from '../../i18n/labels';
 import { MAX_COMPACT_FONT_SCALE, palette, radii, sizes, space } from '../../theme';
 import Icon from '../common/Icon';
 import ThemedText from '../common/ThemedText';
 import Touchable from '../common/Touchable';
 import ComparisonColumnHeader from './ComparisonColumnHeader';
 
-/** One header for each column, then a button that adds a column while there is room. */
+/** One header for each column, then an add button below MAX_COMPARED_NEIGHBOURHOODS. */
 const ComparisonColumnHeaders = ({ columns }) => {
   const navigation = useNavigation();
 
   return (
     <View style={styles.headers}>
-      {columns.map(({ code, region }) => (
-        <ComparisonColumnHeader key={code} code={code} region={region} />
+      {columns.map(({ code, name }) => (
+        <ComparisonColumnHeader key={code} code={code} name={name ?? UNKNOWN_REGION_LABEL} />
       ))}
       {columns.length < MAX_COMPARED_NEIGHBOURHOODS && (
         <Touchable

@@ -34,8 +34,8 @@ const ComparisonTable = ({ columns, rows }) => (
             ))}
           </Row>
           <View style={styles.cells}>
-            {columns.map(({ code, region }, index) => (
-              <ComparisonCell key={code} cell={cells[index]} columnName={region?.nameKo} />
+            {columns.map(({ code, name }, index) => (
+              <ComparisonCell key={code} cell={cells[index]} columnName={name} />
             ))}
             {columns.length < MAX_COMPARED_NEIGHBOURHOODS && <View style={styles.emptyCell} />}
           </View>

@@ -21,7 +21,7 @@ import TransactionRow from './TransactionRow';
 
 const ComplexDetail = ({ title, complex, address, refMonth, isIdOfComplex, initialSizeM2 }) => {
   const detail = useComplexDetail({ complex, refMonth, initialSizeM2 });
-  const shareLines = useShare();
+  const shareLines = useShare(refMonth);
   const [isDealTypeOnly, setIsDealTypeOnly] = useState(false);
   const transactions = detail.tableTransactions.filter(
     (transaction) => !isDealTypeOnly || transaction.dealType === detail.dealType,

@@ -13,9 +13,9 @@ import TitleBlock from '../common/TitleBlock';
 const describeMedian = (price) =>
   `${formatPrice(price.medianPriceManwon)}(${describeTransactionCount(price)})`;
 
-function describeRatio({ ratio, hasSeveralSizes, jeonse, purchase }) {
+function describeRatio({ ratio, needsSize, jeonse, purchase }) {
   if (ratio !== null) return `전세 ${describeMedian(jeonse)}\n÷ 매매 ${describeMedian(purchase)}`;
-  if (hasSeveralSizes) return '면적을 하나 고르면 매매가 대비 전세가를 계산합니다.';
+  if (needsSize) return '면적을 하나 고르면 매매가 대비 전세가를 계산합니다.';
   return '같은 면적의 매매와 전세가 12개월간 각각 3건 이상일 때 계산합니다.';
 }
 

@@ -41,7 +41,7 @@ const PriceChart = ({ transactions, refMonth, priceRange }) => {
         )}
       </View>
       {selectedPoint ? (
-        <ThemedText aria-live="polite" variant="caption" weight="semibold">
+        <ThemedText variant="caption" weight="semibold">
           {describeTransaction(selectedTransaction)}
         </ThemedText>
       ) : (

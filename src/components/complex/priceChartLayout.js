@@ -68,7 +68,7 @@ export function computeChartLayout({ transactions, refMonth, priceRange, width }
   };
 }
 
-/** Returns the point nearest to a press, or null if none is within reach. */
+/** Returns the point nearest to a press, or null if none is within MAX_PRESS_DISTANCE. */
 export function findPressedPoint(points, { locationX, locationY }) {
   const getDistance = (point) => Math.hypot(point.x - locationX, point.y - locationY);
   const nearestPoint = minBy(points, getDistance);

@@ -8,7 +8,7 @@ import ThemedText from '../common/ThemedText';
 const Banner = ({ icon, message, action }) => (
   <Row style={styles.banner}>
     <Icon name={icon} size={16} color="warningText" />
-    <ThemedText aria-live="polite" variant="caption" color="warningText" style={styles.message}>
+    <ThemedText variant="caption" color="warningText" style={styles.message}>
       {message}
     </ThemedText>
     {action}

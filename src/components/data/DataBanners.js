@@ -6,9 +6,8 @@ import Banner from './Banner';
 import RetryLink from './RetryLink';
 
 const DataBanners = () => {
-  const { metaByDataset } = useReferenceData();
+  const { isSample } = useReferenceData();
   const staleCacheDate = useStaleCacheDate();
-  const isSample = Object.values(metaByDataset).some((meta) => meta.isSample);
 
   return (
     <>

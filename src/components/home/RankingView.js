@@ -1,4 +1,3 @@
-import { useReferenceData } from '../../context/ReferenceDataContext';
 import { useRankingRows } from '../../hooks/useHomeRows';
 import { NO_DATA_MESSAGE } from '../../i18n/labels';
 import { describePriceBasis, describeWorkerShareBasis } from '../../i18n/sourceText';
@@ -12,7 +11,6 @@ import RankingFilters from './RankingFilters';
 import ResidenceCard from './ResidenceCard';
 
 const RankingView = ({ budgetSheet }) => {
-  const { metaByDataset } = useReferenceData();
   const page = useRankingRows();
 
   function renderEmptyState() {
@@ -27,7 +25,7 @@ const RankingView = ({ budgetSheet }) => {
       <HomeList
         page={page}
         nextPageLabel="다음 10개 순위 보기"
-        footnote={`${describeWorkerShareBasis(metaByDataset)} ${describePriceBasis(metaByDataset)}`}
+        footnote={`${describeWorkerShareBasis(page.residenceMonth)} ${describePriceBasis(page.priceMonth)}`}
         renderItem={({ item }) => <ResidenceCard {...item} topWorkerShare={page.topWorkerShare} />}
         ListHeaderComponent={RankingFilters}
         ListEmptyComponent={renderEmptyState()}

@@ -1,4 +1,3 @@
-import { useReferenceData } from '../../context/ReferenceDataContext';
 import { useSharedCommuteRows } from '../../hooks/useHomeRows';
 import { describePriceBasis } from '../../i18n/sourceText';
 import BudgetSheet from '../budget/BudgetSheet';
@@ -9,7 +8,6 @@ import HomeList from './HomeList';
 import SharedCommuteCard from './SharedCommuteCard';
 
 const SharedCommuteView = ({ budgetSheet }) => {
-  const { metaByDataset } = useReferenceData();
   const page = useSharedCommuteRows();
 
   return (
@@ -17,7 +15,7 @@ const SharedCommuteView = ({ budgetSheet }) => {
       <HomeList
         page={page}
         nextPageLabel="더 먼 동네 보기"
-        footnote={`거리는 동의 중심에서 잰 직선거리입니다. ${describePriceBasis(metaByDataset)}`}
+        footnote={`거리는 동의 중심에서 잰 직선거리입니다. ${describePriceBasis(page.priceMonth)}`}
         renderItem={({ item }) => <SharedCommuteCard {...item} />}
         ListHeaderComponent={<Footnote>두 직장 중 먼 쪽까지의 거리가 짧은 순서입니다.</Footnote>}
         ListEmptyComponent={

@@ -16,8 +16,10 @@ import { GREY_STYLE, omitTextLayers } from './mapStyle';
 
 // Android crashes when a map view is constructed with a blank token. The grey style requests nothing.
 const PLACEHOLDER_TOKEN = 'pk.unset';
-const BASE_MAP_PROPS = { styleURL: StyleURL.Light, localizeLabels: { locale: 'ko' } };
+const BASE_MAP_PROPS = { styleURL: StyleURL.Light };
 const GREY_MAP_PROPS = { styleJSON: JSON.stringify(GREY_STYLE) };
+// Passed with both styles, because Android throws when this prop is removed.
+const LABEL_LOCALE = { locale: 'ko' };
 
 /** `setTelemetryEnabled` constructs a map view on Android, so the token must be set first. */
 async function configureMapbox(accessToken) {
@@ -33,28 +35,31 @@ const MapboxRenderer = ({
   bounds,
   padding,
   bottomInset,
+  loadAttempt,
   onPress,
   onZoomChange,
-  onBaseMapUnavailable,
+  onBaseMapChange,
 }) => {
   const cameraRef = useRef(null);
   const isStyleLoadedRef = useRef(false);
   const [isConfigured, setIsConfigured] = useState(false);
-  const [hasBaseMap, setHasBaseMap] = useState(Boolean(accessToken));
-  const [hasGlyphs, setHasGlyphs] = useState(Boolean(accessToken));
+  const [styleErrorAttempt, setStyleErrorAttempt] = useState(null);
+  const [loadErrorAttempt, setLoadErrorAttempt] = useState(null);
+  const hasStyle = Boolean(accessToken) && styleErrorAttempt !== loadAttempt;
+  const hasBaseMap = hasStyle && loadErrorAttempt !== loadAttempt;
 
   useEffect(() => {
     configureMapbox(accessToken).then(() => setIsConfigured(true));
   }, [accessToken]);
 
   useEffect(() => {
-    if (!hasBaseMap) onBaseMapUnavailable();
-  }, [hasBaseMap, onBaseMapUnavailable]);
+    onBaseMapChange(hasBaseMap);
+  }, [hasBaseMap, onBaseMapChange]);
 
   // Without a style no overlay is drawn. A later error is a tile or glyphs that failed to load.
   function handleLoadingError() {
-    setHasGlyphs(false);
-    if (!isStyleLoadedRef.current) setHasBaseMap(false);
+    setLoadErrorAttempt(loadAttempt);
+    if (!isStyleLoadedRef.current) setStyleErrorAttempt(loadAttempt);
   }
 
   const zoomToCluster = useCallback((centerCoordinate, zoomLevel) => {
@@ -66,8 +71,8 @@ const MapboxRenderer = ({
   }, []);
 
   const layers = useMemo(
-    () => (hasGlyphs ? overlay.layers : omitTextLayers(overlay.layers)),
-    [hasGlyphs, overlay.layers],
+    () => (hasBaseMap ? overlay.layers : omitTextLayers(overlay.layers)),
+    [hasBaseMap, overlay.layers],
   );
   const cameraStop = useMemo(
     () => ({
@@ -87,8 +92,9 @@ const MapboxRenderer = ({
   const ornamentBottom = bottomInset + space.small;
   return (
     <MapView
-      {...(hasBaseMap ? BASE_MAP_PROPS : GREY_MAP_PROPS)}
+      {...(hasStyle ? BASE_MAP_PROPS : GREY_MAP_PROPS)}
       attributionPosition={{ bottom: ornamentBottom, right: space.small }}
+      localizeLabels={LABEL_LOCALE}
       logoPosition={{ bottom: ornamentBottom, left: space.page }}
       pitchEnabled={false}
       rotateEnabled={false}
@@ -96,7 +102,7 @@ const MapboxRenderer = ({
       style={styles.map}
       onCameraChanged={({ properties }) => onZoomChange(properties.zoom)}
       onDidFinishLoadingStyle={() => {
-        isStyleLoadedRef.current = true;
+        isStyleLoadedRef.current = hasStyle;
       }}
       onMapLoadingError={handleLoadingError}
       onPress={() => onPress(null)}

@@ -2,9 +2,12 @@ import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rn
 import camelCase from 'lodash/camelCase';
 import mapKeys from 'lodash/mapKeys';
 import { memo, useRef } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 
 import { findPressedFeature, HITBOX_SIZE_BY_SOURCE } from './mapRenderer';
 
+// The Android module reads a hitbox in physical pixels.
+const HITBOX_SCALE = Platform.OS === 'android' ? PixelRatio.get() : 1;
 const LAYER_COMPONENTS = {
   circle: CircleLayer,
   fill: FillLayer,
@@ -43,7 +46,7 @@ const MapboxSource = ({
   }
 
   const pressProps = hitboxSize && {
-    hitbox: { width: hitboxSize, height: hitboxSize },
+    hitbox: { width: hitboxSize * HITBOX_SCALE, height: hitboxSize * HITBOX_SCALE },
     onPress: handlePress,
   };
 

@@ -9,9 +9,10 @@ import minBy from 'lodash/minBy';
  * @property {{sw: number[], ne: number[]}} bounds The camera fits them whenever they change.
  * @property {{top: number, right: number, bottom: number, left: number}} padding Around `bounds`.
  * @property {number} bottomInset The height that a panel covers; the attribution stays above it.
+ * @property {number} loadAttempt A new value retries a base map that failed to load.
  * @property {(feature: object | null) => void} onPress A press on a cluster zooms in instead.
  * @property {(zoom: number) => void} onZoomChange
- * @property {() => void} onBaseMapUnavailable The grey style is displayed in its place.
+ * @property {(hasBaseMap: boolean) => void} onBaseMapChange
  */
 
 export const ZOOM_RANGE = { min: 6, max: 17 };

@@ -36,10 +36,3 @@ export function buildOverlay(featuresBySource, hasBaseMap) {
 
 /** Text layers download glyphs, and one that fails can hide its whole source. */
 export const omitTextLayers = (layers) => layers.filter((layer) => layer.type !== 'symbol');
-
-/** The complete style of the grey base with `overlay`. */
-export const buildGreyStyle = ({ sources, layers }) => ({
-  ...GREY_STYLE,
-  sources,
-  layers: [...GREY_STYLE.layers, ...omitTextLayers(layers)],
-});

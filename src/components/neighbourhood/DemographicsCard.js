@@ -46,7 +46,7 @@ const DemographicsCard = ({ statRegion }) => {
           </ThemedText>
         )}
         <ThemedText variant="caption" color="secondary">
-          {`연령·성별마다 ${statRegion.nameKo}에 사는 비율 · ${formatDate(refMonth)} 기준`}
+          {`연령대별·성별 ${statRegion.nameKo} 거주 비율 · ${formatDate(refMonth)} 기준`}
         </ThemedText>
       </View>
       <DemographicBars {...computeDemographicShares(rows, statRegion.code)} />

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useReferenceData, useRegionIndex } from '../../context/ReferenceDataContext';
+import { useRegionIndex } from '../../context/ReferenceDataContext';
 import { useRecord } from '../../context/UserRecordsContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useNeighbourhoodComplexes } from '../../hooks/useNeighbourhoodComplexes';
@@ -26,7 +26,6 @@ import DemographicsCard from './DemographicsCard';
 import DongSelector from './DongSelector';
 
 const NeighbourhoodDetail = ({ neighbourhood, onSelectRegion }) => {
-  const { metaByDataset } = useReferenceData();
   const statRegion = useRegionIndex().getStatRegion(neighbourhood);
   const budget = useRecord('budget');
   const getStation = useStationLookup();
@@ -35,10 +34,13 @@ const NeighbourhoodDetail = ({ neighbourhood, onSelectRegion }) => {
   // Null while the search field is closed.
   const [queryText, setQueryText] = useState(null);
   const isSearching = queryText !== null;
-  const { status, summary, statRegionSummary, matches } = useNeighbourhoodComplexes(neighbourhood, {
-    sortOrder,
-    queryText: queryText ?? '',
-  });
+  const { status, refMonth, summary, statRegionSummary, matches } = useNeighbourhoodComplexes(
+    neighbourhood,
+    {
+      sortOrder,
+      queryText: queryText ?? '',
+    },
+  );
 
   const renderMatch = useCallback(
     ({ item }) => <ComplexCard match={item} budget={budget} getStation={getStation} />,
@@ -104,9 +106,7 @@ const NeighbourhoodDetail = ({ neighbourhood, onSelectRegion }) => {
       </View>
     </View>
   );
-  const footnote = (
-    <Footnote>{describePriceBasis(metaByDataset)} 거리는 모두 직선거리입니다.</Footnote>
-  );
+  const footnote = <Footnote>{describePriceBasis(refMonth)} 거리는 모두 직선거리입니다.</Footnote>;
 
   return (
     <Screen header={header}>

@@ -34,13 +34,16 @@ const FarThresholdSlider = () => {
       <Row gap={0} style={styles.controls}>
         <IconButton
           icon="remove-circle-outline"
-          label="기준 거리 줄이기"
+          label={`기준 거리 줄이기, 현재 ${formatDistance(thresholdM)}`}
           color="secondary"
           disabled={thresholdM <= min}
           onPress={() => saveThreshold(thresholdM - step)}
         />
+        {/* A screen reader never releases the thumb, so it gets the two buttons instead. */}
         <Slider
-          accessibilityLabel="역에서 먼 단지 기준"
+          testID="far-threshold-slider"
+          accessibilityElementsHidden
+          importantForAccessibility="no-hide-descendants"
           maximumTrackTintColor={palette.outline}
           maximumValue={max}
           minimumTrackTintColor={palette.primary}
@@ -54,7 +57,7 @@ const FarThresholdSlider = () => {
         />
         <IconButton
           icon="add-circle-outline"
-          label="기준 거리 늘리기"
+          label={`기준 거리 늘리기, 현재 ${formatDistance(thresholdM)}`}
           color="secondary"
           disabled={thresholdM >= max}
           onPress={() => saveThreshold(thresholdM + step)}

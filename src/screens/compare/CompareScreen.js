@@ -10,7 +10,7 @@ import ComparisonTable from '../../components/compare/ComparisonTable';
 import SaveComparisonDialog from '../../components/compare/SaveComparisonDialog';
 import SavedComparisonsRow from '../../components/compare/SavedComparisonsRow';
 import RetryCard from '../../components/data/RetryCard';
-import { useReferenceData, useRegionIndex } from '../../context/ReferenceDataContext';
+import { useRegionIndex } from '../../context/ReferenceDataContext';
 import { useRecord } from '../../context/UserRecordsContext';
 import { useComparisonColumns } from '../../hooks/useComparisonColumns';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -23,13 +23,12 @@ import { buildComparisonShareLines } from '../../i18n/shareText';
 import { describePriceBasis, describeWorkerShareBasis } from '../../i18n/sourceText';
 
 const CompareScreen = ({ navigation }) => {
-  const { metaByDataset } = useReferenceData();
   const regionIndex = useRegionIndex();
   const budget = useRecord('budget');
   const workplaces = useWorkplaces();
-  const { status, columns } = useComparisonColumns();
+  const { status, columns, priceMonth, residenceMonth } = useComparisonColumns();
   const saveDialog = useDisclosure();
-  const shareLines = useShare();
+  const shareLines = useShare(priceMonth);
   const rows = buildComparisonRows(columns, budget, workplaces);
   const hasColumns = columns.length > 0;
 
@@ -68,8 +67,8 @@ const CompareScreen = ({ navigation }) => {
             <ComparisonTable columns={columns} rows={rows} />
             <Footnote>
               파란 칸은 그 항목에서 가장 유리한 값입니다. 적용한 조건:{' '}
-              {describeBudgetFilters(budget)}. {describeWorkerShareBasis(metaByDataset)}{' '}
-              {describePriceBasis(metaByDataset)}
+              {describeBudgetFilters(budget)}. {describeWorkerShareBasis(residenceMonth)}{' '}
+              {describePriceBasis(priceMonth)}
             </Footnote>
           </>
         ) : (

@@ -1,3 +1,4 @@
+import ActionButton from '../../components/common/ActionButton';
 import PageScrollView from '../../components/common/PageScrollView';
 import Screen from '../../components/common/Screen';
 import SkeletonCards from '../../components/common/SkeletonCards';
@@ -10,7 +11,7 @@ import { REMOVED_COMPLEX_MESSAGE } from '../../i18n/labels';
 
 const TITLE = '단지 정보';
 
-const ComplexDetailScreen = ({ route }) => {
+const ComplexDetailScreen = ({ navigation, route }) => {
   const { complexId, sizeM2 } = route.params;
   const loaded = useComplex(complexId);
   const { status } = loaded;
@@ -26,7 +27,9 @@ const ComplexDetailScreen = ({ route }) => {
             icon="home-outline"
             title={REMOVED_COMPLEX_MESSAGE}
             hint="최근 3년간 신고된 거래가 없거나 주소가 바뀌었을 수 있습니다."
-          />
+          >
+            <ActionButton label="돌아가기" onPress={() => navigation.goBack()} />
+          </StateMessage>
         )}
       </PageScrollView>
     </Screen>

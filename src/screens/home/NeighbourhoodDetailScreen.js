@@ -1,3 +1,4 @@
+import ActionButton from '../../components/common/ActionButton';
 import Screen from '../../components/common/Screen';
 import StackHeader from '../../components/common/StackHeader';
 import StateMessage from '../../components/common/StateMessage';
@@ -15,7 +16,9 @@ const NeighbourhoodDetailScreen = ({ navigation, route }) => {
           icon="map-outline"
           title="최신 데이터에서 찾을 수 없는 지역입니다"
           hint="행정구역이 바뀌었을 수 있습니다."
-        />
+        >
+          <ActionButton label="돌아가기" onPress={() => navigation.goBack()} />
+        </StateMessage>
       </Screen>
     );
   }

@@ -1,4 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useMemo, useReducer, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,6 +33,9 @@ const MapScreen = () => {
   const [isZoomedIn, setIsZoomedIn] = useState(false);
   const [hasBaseMap, setHasBaseMap] = useState(true);
   const [bottomInset, setBottomInset] = useState(0);
+  const [loadAttempt, startLoadAttempt] = useReducer((count) => count + 1, 0);
+  useFocusEffect(startLoadAttempt);
+
   const layer = useMapLayer(layerName, isZoomedIn);
   const selection = useMapSelection(layer);
   const { regionCode, complexId } = selection;
@@ -42,7 +46,6 @@ const MapScreen = () => {
     () => ({ top: topInset + 96, right: space.page, bottom: 130, left: space.page }),
     [topInset],
   );
-  const reportMissingBaseMap = useCallback(() => setHasBaseMap(false), []);
   const sheetProps = { onClose: selection.clearSelection, onHeightChange: setBottomInset };
 
   return (
@@ -54,7 +57,8 @@ const MapScreen = () => {
         bounds={layer.bounds ?? INITIAL_BOUNDS}
         padding={padding}
         bottomInset={bottomInset}
-        onBaseMapUnavailable={reportMissingBaseMap}
+        loadAttempt={loadAttempt}
+        onBaseMapChange={setHasBaseMap}
         onPress={selection.selectFeature}
         onZoomChange={(zoom) => setIsZoomedIn(zoom >= MIN_DONG_ZOOM)}
       />

@@ -14,9 +14,8 @@ import { useReferenceData } from '../../context/ReferenceDataContext';
 import { useServices } from '../../context/ServicesContext';
 import { useRecord } from '../../context/UserRecordsContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { formatComplexCount, joinParts } from '../../i18n/format';
+import { formatComplexCount, formatDate, joinParts } from '../../i18n/format';
 import { APP_NAME } from '../../i18n/labels';
-import { formatResidenceMonth, formatTransactionMonth } from '../../i18n/sourceText';
 import { space } from '../../theme';
 
 const MoreScreen = ({ navigation }) => {
@@ -48,8 +47,8 @@ const MoreScreen = ({ navigation }) => {
             icon="server-outline"
             title="데이터 출처와 기준월"
             subtitle={joinParts(
-              `거주 통계 ${formatResidenceMonth(metaByDataset)}`,
-              `실거래 ${formatTransactionMonth(metaByDataset)}`,
+              `거주 통계 ${formatDate(metaByDataset['residence-stats']?.refMonth)}`,
+              `실거래 ${formatDate(metaByDataset['complex-details']?.refMonth)}`,
             )}
             onPress={() => navigation.navigate('DataSources')}
           />

@@ -18,11 +18,12 @@ const isLoading = (row) => row.status === 'loading';
 /** A row whose partition is not loaded stays listed, because its matches are unknown. */
 const mayHaveMatches = (row) => row.summary === null || row.summary.matches.length > 0;
 
-/** Counts the requested pages of `list`, and starts again at one when `list` is replaced. */
+/** Counts the requested pages of `list`, and starts again at one for a new list or deal type. */
 function usePageCount(list) {
-  const [paging, setPaging] = useState({ list, pageCount: 1 });
-  const pageCount = paging.list === list ? paging.pageCount : 1;
-  return { pageCount, loadNextPage: () => setPaging({ list, pageCount: pageCount + 1 }) };
+  const dealType = useRecord('budget', (budget) => budget.dealType);
+  const [paging, setPaging] = useState({ list, dealType, pageCount: 1 });
+  const pageCount = paging.list === list && paging.dealType === dealType ? paging.pageCount : 1;
+  return { pageCount, loadNextPage: () => setPaging({ list, dealType, pageCount: pageCount + 1 }) };
 }
 
 function useRowsWithSummaries(rows) {

@@ -153,6 +153,17 @@ describe('a pressed marker', () => {
     expect(screen.getByLabelText('지하철역 —')).toBeVisible();
   });
 
+  test("follows a change of the budget's deal type", async () => {
+    await pressMapMarker(getComplex('다온빌'));
+    await openTab('홈');
+    await pressLabel(/^예산 설정/);
+    await navigateByText('전세', /^적용/);
+
+    await openTab('지도');
+
+    expect(screen.getByText('전세 12개월 중위가')).toBeVisible();
+  });
+
   test('does not rebuild the markers', async () => {
     const features = getMapFeatures('complexes');
 

@@ -12,6 +12,10 @@ const groupComplexesByDong = memoizeByObject((complexes) =>
   groupBy(complexes, (complex) => complex.dongCode),
 );
 
+const groupMatchesByDong = memoizeByObject((matches) =>
+  groupBy(matches, (match) => match.complex.dongCode),
+);
+
 const summarizeComplexes = memoizeByObject((complexes, budget) => {
   const { medianPriceManwon, transactionCount } = computeComplexPrices(
     complexes,
@@ -37,7 +41,7 @@ export function summarizeNeighbourhood(neighbourhood, partitionRows, budget) {
 
 /** Lists every dong of `statRegion` with its number of `matches`, highest first. */
 export function rankDongsByMatchCount(statRegion, matches, regionIndex) {
-  const matchesByDongCode = groupBy(matches, (match) => match.complex.dongCode);
+  const matchesByDongCode = groupMatchesByDong(matches);
   const dongCounts = regionIndex.getDongs(statRegion).map((dong) => ({
     dong,
     matchCount: (matchesByDongCode[dong.code] ?? []).length,

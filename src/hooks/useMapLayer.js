@@ -50,14 +50,14 @@ function useFarComplexLayer(isActive) {
   };
 }
 
-function useFlowLayer(districtBoundaries) {
+function useFlowLayer(isActive, districtBoundaries) {
   const regionIndex = useRegionIndex();
   const [workplace] = useWorkplaces();
   const { status, residences } = useRanking();
 
   const { flows, features, bounds } = useMemo(
-    () => buildCommuteFlow(workplace, residences.slice(0, RANKS_PER_PAGE)),
-    [residences, workplace],
+    () => buildCommuteFlow(workplace, isActive ? residences.slice(0, RANKS_PER_PAGE) : []),
+    [isActive, residences, workplace],
   );
   const residenceFeatures = useMemo(() => {
     const isResidence = ({ regionCode }) =>
@@ -88,7 +88,7 @@ export function useMapLayer(layerName, isZoomedIn) {
   const layers = {
     density: useDensityLayer(layerName === 'density', districts.rows, isZoomedIn),
     farComplexes: useFarComplexLayer(layerName === 'farComplexes'),
-    flow: useFlowLayer(districts.rows),
+    flow: useFlowLayer(layerName === 'flow', districts.rows),
   };
   const layer = layers[layerName];
 

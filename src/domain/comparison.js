@@ -17,7 +17,7 @@ export const comparisonFormSchema = yup.object({
   }),
 });
 
-/** Maps stored codes to `{code, region, name}`; both are null for a code that no longer resolves. */
+/** Maps stored codes to `{code, region, name}`. An obsolete code has a null region and name. */
 export function resolveComparedCodes(storedCodes, regionIndex) {
   const resolvedEntries = storedCodes.map((storedCode) => {
     const region = regionIndex.resolveNeighbourhood(storedCode);

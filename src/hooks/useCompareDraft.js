@@ -5,7 +5,7 @@ import { useRecord, useRecordStore, useSetting } from '../context/UserRecordsCon
 import { MAX_COMPARED_NEIGHBOURHOODS, resolveComparedCodes } from '../domain/comparison';
 import { showToast } from '../services/toasts';
 
-/** The compared neighbourhoods as `{code, region}`; `region` is null if it no longer exists. */
+/** The compared neighbourhoods in the form that `resolveComparedCodes` returns. */
 export function useCompareDraft() {
   const regionIndex = useRegionIndex();
   const compareDraft = useSetting('compareDraft');

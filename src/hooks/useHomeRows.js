@@ -30,7 +30,12 @@ function useRowsWithSummaries(rows) {
   const budget = useRecord('budget');
   const neighbourhoods = rows.map((row) => row.region);
   const summaries = useNeighbourhoodSummaries(neighbourhoods, budget);
-  return { neighbourhoods, rows: rows.map((row, index) => ({ ...row, ...summaries[index] })) };
+  return {
+    neighbourhoods,
+    rows: rows.map((row, index) => ({ ...row, ...summaries[index] })),
+    priceMonth: findOldestRefMonth(summaries),
+    isPageLoading: summaries.some(isLoading),
+  };
 }
 
 /** The top ten ranks. With 예산 맞는 곳만, further pages load and rows without a match are hidden. */
@@ -39,17 +44,15 @@ export function useRankingRows() {
   const { status, refMonth, residences } = useRanking();
   const { pageCount, loadNextPage } = usePageCount(residences);
   const rankCount = (isBudgetOnly ? pageCount : 1) * RANKS_PER_PAGE;
-  const { neighbourhoods, rows } = useRowsWithSummaries(residences.slice(0, rankCount));
+  const page = useRowsWithSummaries(residences.slice(0, rankCount));
 
   return {
+    ...page,
     status,
-    neighbourhoods,
-    rows: isBudgetOnly ? rows.filter(mayHaveMatches) : rows,
+    rows: isBudgetOnly ? page.rows.filter(mayHaveMatches) : page.rows,
     residenceMonth: refMonth,
     topWorkerShare: residences[0]?.workerShare ?? null,
     hasNextPage: isBudgetOnly && rankCount < residences.length,
-    priceMonth: findOldestRefMonth(rows),
-    isPageLoading: rows.some(isLoading),
     loadNextPage,
   };
 }
@@ -64,19 +67,17 @@ export function useSharedCommuteRows() {
   );
   const { pageCount, loadNextPage } = usePageCount(dongs);
   const nearestDongs = takeDongsInPartitions(dongs, pageCount * PARTITIONS_PER_PAGE);
-  const { neighbourhoods, rows } = useRowsWithSummaries(nearestDongs.map((region) => ({ region })));
+  const page = useRowsWithSummaries(nearestDongs.map((region) => ({ region })));
 
   // Listing only the settled prefix keeps rows from moving as later partitions arrive.
-  const settledRows = takeWhile(rows, (row) => !isLoading(row)).filter(mayHaveMatches);
+  const settledRows = takeWhile(page.rows, (row) => !isLoading(row)).filter(mayHaveMatches);
   return {
-    neighbourhoods,
+    ...page,
     // One retry row stands for all the dongs of a failed partition.
     rows: uniqBy(settledRows, ({ region, summary }) =>
       summary ? region.code : region.statRegionCode,
     ),
     hasNextPage: nearestDongs.length < dongs.length,
-    priceMonth: findOldestRefMonth(rows),
-    isPageLoading: rows.some(isLoading),
     loadNextPage,
   };
 }

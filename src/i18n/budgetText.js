@@ -1,8 +1,10 @@
 import {
   BUILDING_TYPES,
   getPriceRange,
+  hasAreaRange,
   isPriceRangeBounded,
   MAX_PRICE_MANWON,
+  MIN_PRICE_MANWON,
 } from '../domain/budget';
 import { formatDistance, formatPrice, joinParts } from './format';
 import { BUILDING_TYPE_LABELS, DEAL_TYPE_LABELS } from './labels';
@@ -10,7 +12,7 @@ import { BUILDING_TYPE_LABELS, DEAL_TYPE_LABELS } from './labels';
 const formatPriceBound = (priceManwon) => (priceManwon === 0 ? '0원' : formatPrice(priceManwon));
 
 function describePriceRange({ minPriceManwon, maxPriceManwon }) {
-  if (minPriceManwon === 0) return `${formatPriceBound(maxPriceManwon)} 이하`;
+  if (minPriceManwon === MIN_PRICE_MANWON) return `${formatPriceBound(maxPriceManwon)} 이하`;
   if (maxPriceManwon === MAX_PRICE_MANWON) return `${formatPrice(minPriceManwon)} 이상`;
   return `${formatPrice(minPriceManwon)}~${formatPrice(maxPriceManwon)}`;
 }
@@ -26,7 +28,7 @@ export function describeBudgetPrice(budget) {
 
 /** Returns null for an unbounded range. */
 export function describeAreaRange({ minAreaM2, maxAreaM2 }) {
-  if (minAreaM2 === null && maxAreaM2 === null) return null;
+  if (!hasAreaRange({ minAreaM2, maxAreaM2 })) return null;
   if (minAreaM2 === null) return `${maxAreaM2}㎡ 이하`;
   if (maxAreaM2 === null) return `${minAreaM2}㎡ 이상`;
   return minAreaM2 === maxAreaM2 ? `${minAreaM2}㎡` : `${minAreaM2}~${maxAreaM2}㎡`;

@@ -1,7 +1,6 @@
 import { useRankingRows } from '../../hooks/useHomeRows';
 import { NO_DATA_MESSAGE } from '../../i18n/labels';
 import { describePriceBasis, describeWorkerShareBasis } from '../../i18n/sourceText';
-import BudgetSheet from '../budget/BudgetSheet';
 import NoMatchMessage from '../budget/NoMatchMessage';
 import SkeletonCards from '../common/SkeletonCards';
 import LoadErrorMessage from '../data/LoadErrorMessage';
@@ -21,19 +20,15 @@ const RankingView = ({ budgetSheet }) => {
   }
 
   return (
-    <>
-      <HomeList
-        page={page}
-        nextPageLabel="다음 10개 순위 보기"
-        footnote={`${describeWorkerShareBasis(page.residenceMonth)} ${describePriceBasis(page.priceMonth)}`}
-        renderItem={({ item }) => <ResidenceCard {...item} topWorkerShare={page.topWorkerShare} />}
-        ListHeaderComponent={RankingFilters}
-        ListEmptyComponent={renderEmptyState()}
-      />
-      {budgetSheet.isOpen && (
-        <BudgetSheet neighbourhoods={page.neighbourhoods} onClose={budgetSheet.close} />
-      )}
-    </>
+    <HomeList
+      page={page}
+      budgetSheet={budgetSheet}
+      nextPageLabel="다음 10개 순위 보기"
+      footnote={`${describeWorkerShareBasis(page.residenceMonth)} ${describePriceBasis(page.priceMonth)}`}
+      renderItem={({ item }) => <ResidenceCard {...item} topWorkerShare={page.topWorkerShare} />}
+      ListHeaderComponent={RankingFilters}
+      ListEmptyComponent={renderEmptyState()}
+    />
   );
 };
 

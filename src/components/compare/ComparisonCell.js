@@ -26,7 +26,7 @@ const ComparisonCell = ({ cell, columnName }) => (
       </ThemedText>
     )}
     {cell.note && (
-      <ThemedText variant="caption" color="secondary" style={styles.text}>
+      <ThemedText variant="caption" color="secondary" style={styles.note}>
         {cell.note}
       </ThemedText>
     )}
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
   cell: { alignItems: 'center', borderRadius: radii.small, flex: 1, paddingVertical: space.tiny },
   best: { backgroundColor: palette.primaryTint },
   text: { textAlign: 'center' },
+  note: { paddingHorizontal: space.tiny, textAlign: 'center' },
 });
 
 export default ComparisonCell;
